@@ -1,0 +1,60 @@
+import { and, eq } from "drizzle-orm";
+
+import type { AttemptProgress } from "../../models/Attempt";
+import type { Database } from "./database";
+import { attempts, puzzles, unclaimedSolves } from "./schema";
+
+const isOpen = eq(attempts.result, "inProgress");
+
+/** Uses the puzzle up. Without a package, the attempt is an extra one. */
+export function openAttempt(
+  db: Database,
+  puzzleId: string,
+  packageName: string | null,
+  now: number,
+): void {
+  db.update(puzzles).set({ usedAt: now }).where(eq(puzzles.id, puzzleId)).run();
+  db.insert(attempts)
+    .values({
+      puzzleId,
+      context: packageName === null ? "extra" : "unlock",
+      packageName,
+      startedAt: now,
+      result: "inProgress",
+      movesCorrect: 0,
+    })
+    .run();
+}
+
+/** Changes nothing once the attempt has ended. */
+export function saveProgress(
+  db: Database,
+  puzzleId: string,
+  progress: AttemptProgress,
+  now: number,
+): void {
+  const [attempt] = db
+    .update(attempts)
+    .set({
+      ...progress,
+      endedAt: progress.result === "inProgress" ? null : now,
+    })
+    .where(and(eq(attempts.puzzleId, puzzleId), isOpen))
+    .returning({ packageName: attempts.packageName })
+    .all();
+
+  if (progress.result === "solved" && attempt?.packageName) {
+    const solve = { packageName: attempt.packageName, puzzleId, solvedAt: now };
+    db.insert(unclaimedSolves)
+      .values(solve)
+      .onConflictDoUpdate({ target: unclaimedSolves.packageName, set: solve })
+      .run();
+  }
+}
+
+export function abandonOpenAttempts(db: Database, now: number): void {
+  db.update(attempts)
+    .set({ result: "abandoned", endedAt: now })
+    .where(isOpen)
+    .run();
+}
