@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import { useBackPress } from "../hooks/useBackPress";
+import { ActionButton } from "./ActionButton";
+import { QuietText } from "./QuietText";
+
+interface ConfirmDialogProps {
+  title: string;
+  detail: string;
+  cancelLabel: string;
+  confirmLabel: string;
+  onClose: () => void;
+  onConfirm: () => void;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { onClose, onConfirm } = props;
+  useBackPress(onClose);
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onClose} style={styles.dialog} testID="dialog">
+        <Dialog.Title>{props.title}</Dialog.Title>
+        <Dialog.Content>
+          <QuietText>{props.detail}</QuietText>
+        </Dialog.Content>
+        <Dialog.Actions style={styles.actions}>
+          <ActionButton
+            label={props.cancelLabel}
+            onPress={onClose}
+            testID="dialog-cancel"
+          />
+          <ActionButton
+            label={props.confirmLabel}
+            onPress={() => {
+              onClose();
+              onConfirm();
+            }}
+            testID="dialog-confirm"
+          />
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: "86%", maxWidth: 420, alignSelf: "center" },
+  actions: { flexWrap: "wrap" },
+});

@@ -1,0 +1,109 @@
+import { useMemo } from "react";
+import {
+  Gesture,
+  type GestureTouchEvent,
+  PointerType,
+} from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { Color, Piece, Square } from "../../../models/Chess";
+import type { Point } from "../logic/boardTypes";
+import { centerOf, distance, squareAt } from "../logic/geometry";
+import type { BoardMotion } from "./useBoardMotion";
+import type { MoveInput } from "./useMoveInput";
+
+// Both in squares. A thumb that rolls over a border has still only tapped.
+const LIFT_DISTANCE = 0.12;
+const SMEAR_DISTANCE = 0.38;
+
+interface Touch {
+  square: Square;
+  start: Point;
+  /** The piece that this touch may drag. */
+  piece: Piece | undefined;
+  leftSquare: boolean;
+}
+
+/** Follows one finger on the UI thread. React hears of its start and end only. */
+export function useBoardGesture(
+  squareSize: number,
+  orientation: Color,
+  movable: Color | null,
+  { scene, held }: BoardMotion,
+  { press, tap, drop }: MoveInput,
+) {
+  const touch = useSharedValue<Touch | null>(null);
+
+  return useMemo(() => {
+    const fingerOf = ({ changedTouches }: GestureTouchEvent): Point => {
+      "worklet";
+      const { x, y } = changedTouches[0] ?? { x: -1, y: -1 };
+      return { x: x / squareSize, y: y / squareSize };
+    };
+
+    const follow = (finger: Point) => {
+      "worklet";
+      const current = touch.get();
+      if (!current) return;
+      const { square, piece } = current;
+      const travel = distance(current.start, finger);
+      if (travel > SMEAR_DISTANCE && squareAt(finger, orientation) !== square) {
+        touch.set({ ...current, leftSquare: true });
+      }
+      if (piece && (travel > LIFT_DISTANCE || held.get()?.lifted)) {
+        held.set({ piece, square, finger, lifted: true });
+      }
+    };
+
+    const letGo = (over: Square | null) => {
+      "worklet";
+      const dragged = held.get();
+      touch.set(null);
+      if (!dragged?.lifted) return;
+      const { square } = dragged;
+      const at = centerOf(over ?? square, orientation);
+      held.set({ ...dragged, finger: at, lifted: false });
+      scheduleOnRN(drop, { square, at }, over === square ? null : over);
+    };
+
+    return Gesture.Manual()
+      .onTouchesDown((event) => {
+        "worklet";
+        const start = fingerOf(event);
+        const square = squareAt(start, orientation);
+        // Keys reach the squares as clicks.
+        const isKey = event.pointerType === PointerType.KEY;
+        if (!square || isKey || event.numberOfTouches > 1) {
+          letGo(null);
+          return;
+        }
+        const under = scene.get().position[square];
+        const piece = movable && under?.startsWith(movable) ? under : undefined;
+        touch.set({ square, start, piece, leftSquare: false });
+        scheduleOnRN(press, square);
+      })
+      .onTouchesMove((event) => {
+        "worklet";
+        follow(fingerOf(event));
+      })
+      .onTouchesUp((event, manager) => {
+        "worklet";
+        const finger = fingerOf(event);
+        follow(finger);
+        const ended = touch.get();
+        if (ended?.leftSquare) {
+          letGo(squareAt(finger, orientation));
+        } else if (ended) {
+          touch.set(null);
+          if (held.get()?.lifted) held.set(null);
+          scheduleOnRN(tap, ended.square);
+        }
+        if (event.numberOfTouches === 0) manager.end();
+      })
+      .onFinalize(() => {
+        "worklet";
+        letGo(null);
+      });
+  }, [squareSize, orientation, movable, scene, held, touch, press, tap, drop]);
+}
