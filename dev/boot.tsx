@@ -1,0 +1,42 @@
+import initSqlJs from "sql.js";
+import sqliteUrl from "sql.js/dist/sql-wasm-browser.wasm";
+
+import { loadSaved, saveOnChange } from "./browserStorage";
+import { MADE_UP_APPS, makeManyApps } from "./fixtures/apps";
+import { Workbench } from "./shell/Workbench";
+import { Phone } from "./standIns/phone";
+import { startLocked } from "./standIns/startLocked";
+
+declare global {
+  interface Window {
+    phone: Phone;
+  }
+}
+
+async function download(url: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(url)).arrayBuffer());
+}
+
+export async function bootWorkbench() {
+  const query = new URLSearchParams(location.search);
+  const databaseUrl = query.get("database");
+  const saved = databaseUrl ? null : loadSaved();
+  const { Database } = await initSqlJs({ locateFile: () => sqliteUrl });
+
+  const phone = new Phone({
+    sqlite: new Database(
+      databaseUrl ? await download(databaseUrl) : saved?.database,
+    ),
+    apps: [...MADE_UP_APPS, ...makeManyApps(Number(query.get("apps")))],
+    state: saved?.state,
+    lichessUrl: query.get("lichess") ?? undefined,
+  });
+  if (!saved && query.get("start") === "locked") await startLocked(phone);
+  if (!databaseUrl) saveOnChange(phone);
+  phone.startProcess();
+
+  window.phone = phone;
+  return function DevelopmentPhone() {
+    return <Workbench phone={phone} framed={query.get("frame") !== "none"} />;
+  };
+}

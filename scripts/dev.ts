@@ -1,0 +1,10 @@
+import { runExpo } from "./expo";
+
+runExpo(
+  "start",
+  "dev",
+  "--web",
+  "--localhost",
+  "--port",
+  process.env.PORT ?? "8081",
+);
