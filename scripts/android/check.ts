@@ -1,8 +1,9 @@
-import { checkAutolinking } from "./autolinking";
+import { checkAutolinking, readLinking } from "./autolinking";
 import { checkBridge } from "./bridge";
 import { checkClasses } from "./classes";
 import { generateSpecs } from "./codegen";
 import { checkGradle } from "./gradle";
+import { checkManifest } from "./manifest";
 import { readKotlin } from "./project";
 import { checkResources } from "./resources";
 
@@ -10,11 +11,13 @@ import { checkResources } from "./resources";
 async function checkAndroid() {
   const specs = generateSpecs();
   const kotlin = readKotlin();
+  const linking = readLinking();
   const results = Object.entries({
     bridge: checkBridge(specs, kotlin),
     classes: checkClasses(specs, kotlin),
     resources: await checkResources(kotlin),
-    autolinking: checkAutolinking(),
+    autolinking: checkAutolinking(linking),
+    manifest: checkManifest(linking),
     gradle: checkGradle(),
   });
 

@@ -27,6 +27,7 @@
         </intent>
     </queries>
 
+    <!-- Always left to right: the text is English, and a chess board must never be mirrored. -->
     <!-- React Native's Gradle plugin allows cleartext in debug builds alone, for Metro. -->
     <application
         android:name=".MainApplication"
@@ -35,7 +36,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
@@ -52,6 +53,8 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <!-- Without this, unfolding a phone leaves a non-resizeable activity letterboxed. -->
+            <meta-data android:name="android.supports_size_changes" android:value="true" />
         </activity>
 
         <activity
