@@ -3,6 +3,7 @@ import sqliteUrl from "sql.js/dist/sql-wasm-browser.wasm";
 
 import { loadSaved, saveOnChange } from "./browserStorage";
 import { MADE_UP_APPS, makeManyApps } from "./fixtures/apps";
+import { applyFontScale } from "./shell/fontScale";
 import { Workbench } from "./shell/Workbench";
 import { Phone } from "./standIns/phone";
 import { startLocked } from "./standIns/startLocked";
@@ -15,6 +16,12 @@ declare global {
 
 async function download(url: string): Promise<Uint8Array> {
   return new Uint8Array(await (await fetch(url)).arrayBuffer());
+}
+
+/** Chromium takes a quick drag for a fling, and swallows the tap after it. */
+function preventFling(event: TouchEvent): void {
+  const target = event.target as Element;
+  if (target.closest('[style*="touch-action: none"]')) event.preventDefault();
 }
 
 export async function bootWorkbench() {
@@ -35,6 +42,8 @@ export async function bootWorkbench() {
   if (!databaseUrl) saveOnChange(phone);
   phone.startProcess();
 
+  if (query.has("fontScale")) applyFontScale(Number(query.get("fontScale")));
+  document.addEventListener("touchmove", preventFling, { passive: false });
   window.phone = phone;
   return function DevelopmentPhone() {
     return <Workbench phone={phone} framed={query.get("frame") !== "none"} />;

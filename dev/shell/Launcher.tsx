@@ -3,8 +3,9 @@ import { type PhoneProps, usePhone } from "./usePhone";
 
 const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
   <rect width="48" height="48" rx="13" fill="#1F2225"/>
-  <path fill="#FF9760" fill-rule="evenodd" d="M13 9h5v4h3.5V9h5v4H30V9h5v8l-3 3 1 14 3 2v3H12v-3l3-2 1-14-3-3z
-    M22.5 26.3a3.2 3.2 0 1 1 3 0l1 6.7h-5z"/></svg>`;
+  <path fill="#FF9760" fill-rule="evenodd" transform="translate(6 6) scale(1.5)"
+    d="M5,2h3.2v2.5h2.2V2h3.2v2.5h2.2V2H19v5.2l-2,1.8v8l2,2v3H5v-3l2,-2V9L5,7.2z
+    M11.1,13.1l-0.6,3.9h3l-0.6,-3.9a2.1,2.1 0,1 0,-1.8 0z"/></svg>`;
 
 const OWN_APP = {
   packageName: ROOKGATE,

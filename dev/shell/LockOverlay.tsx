@@ -10,8 +10,8 @@ export function LockOverlay({ phone, app }: LockOverlayProps) {
   return (
     <div className="layer page overlay" data-testid="lock-overlay">
       <img src={iconUri ?? undefined} alt="" />
-      <h1>{label}</h1>
-      <p>This app is locked. A chess puzzle opens it.</p>
+      <h1>{label} is locked</h1>
+      <p>Solve a chess puzzle to open it.</p>
       <button
         className="primary"
         onClick={() => phone.sendRequest({ kind: "unlock", packageName })}

@@ -60,6 +60,7 @@
 }
 
 .display {
+  overflow: clip;
   position: relative;
   flex: 1;
 }

@@ -12,5 +12,8 @@ export const corner = { card: 8, sheet: 16 } as const;
 
 export const TOUCH_TARGET = 48;
 
+/** The most that text grows in bars, which must leave room for the content. */
+export const TIGHT_FONT_SCALE = 1.3;
+
 /** Keeps lines readable on a tablet. */
 export const CONTENT_MAX_WIDTH = 640;

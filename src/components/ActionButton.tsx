@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Button, type ButtonProps } from "react-native-paper";
 
-import { corner, TOUCH_TARGET } from "../app/spacing";
+import { corner, spacing, TOUCH_TARGET } from "../app/spacing";
 
 interface ActionButtonProps extends Omit<
   ButtonProps,
@@ -24,6 +24,7 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
       contentStyle={styles.content}
+      labelStyle={props.compact && styles.compactLabel}
       {...props}
     >
       {label}
@@ -33,5 +34,6 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: corner.card, maxWidth: "100%" },
+  compactLabel: { marginHorizontal: spacing.md },
   content: { minHeight: TOUCH_TARGET },
 });

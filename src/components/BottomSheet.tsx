@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Text } from "react-native-paper";
 import Animated, {
@@ -11,7 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { corner, spacing } from "../app/spacing";
+import { corner, spacing, TIGHT_FONT_SCALE } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { useBackPress } from "../hooks/useBackPress";
 import { useMotionSetting } from "../hooks/useMotionSetting";
@@ -61,6 +61,8 @@ export function BottomSheet({
         drop.set(withTiming(0, { duration: SLIDE_MS, reduceMotion }));
       }
     });
+  // Not a press: a browser would count the touch that raised the sheet as one.
+  const tapOutside = Gesture.Tap().onStart(() => scheduleOnRN(onDismiss));
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: drop.get() }],
   }));
@@ -71,13 +73,17 @@ export function BottomSheet({
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Pressable
-        style={StyleSheet.absoluteFill}
-        onPress={() => onDismiss()}
-        role="button"
-        aria-label={t("common.close")}
-        testID="sheet-backdrop"
-      />
+      <GestureDetector gesture={tapOutside}>
+        <View
+          accessible
+          role="button"
+          aria-label={t("common.close")}
+          accessibilityActions={[{ name: "activate" }]}
+          onAccessibilityAction={() => onDismiss()}
+          style={StyleSheet.absoluteFill}
+          testID="sheet-backdrop"
+        />
+      </GestureDetector>
       <Animated.View
         testID={testID}
         style={[styles.sheet, frame, surface, slide]}
@@ -92,7 +98,7 @@ export function BottomSheet({
               role="heading"
               aria-live="polite"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
             >
               {title}
             </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { useBackPress } from "../hooks/useBackPress";
@@ -21,10 +21,12 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   return (
     <Portal>
       <Dialog visible onDismiss={onClose} style={styles.dialog} testID="dialog">
-        <Dialog.Title>{props.title}</Dialog.Title>
-        <Dialog.Content>
-          <QuietText>{props.detail}</QuietText>
-        </Dialog.Content>
+        <ScrollView>
+          <Dialog.Title style={styles.title}>{props.title}</Dialog.Title>
+          <Dialog.Content>
+            <QuietText>{props.detail}</QuietText>
+          </Dialog.Content>
+        </ScrollView>
         <Dialog.Actions style={styles.actions}>
           <ActionButton
             label={props.cancelLabel}
@@ -46,6 +48,12 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: "86%", maxWidth: 420, alignSelf: "center" },
+  dialog: {
+    width: "86%",
+    maxWidth: 420,
+    maxHeight: "90%",
+    alignSelf: "center",
+  },
+  title: { marginTop: 0 },
   actions: { flexWrap: "wrap" },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Appbar } from "react-native-paper";
 
-import { TOUCH_TARGET } from "../app/spacing";
+import { TOUCH_TARGET, TIGHT_FONT_SCALE } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 
 interface ScreenHeaderProps {
@@ -23,7 +23,12 @@ export function ScreenHeader({ title, onBack }: ScreenHeaderProps) {
           accessibilityLabel={t("common.back")}
         />
       )}
-      <Appbar.Content title={title} titleStyle={fonts.headlineSmall} />
+      <Appbar.Content
+        title={title}
+        titleStyle={fonts.headlineSmall}
+        titleMaxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        testID="screen-title"
+      />
     </Appbar.Header>
   );
 }

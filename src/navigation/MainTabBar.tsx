@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { BottomNavigation } from "react-native-paper";
 
+import { TIGHT_FONT_SCALE } from "../app/spacing";
 import { NoticeSnackbar } from "../components/NoticeSnackbar";
 import type { TabRoutes } from "./routes";
 
@@ -30,6 +31,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
       <BottomNavigation.Bar
         navigationState={{ index: state.index, routes }}
         safeAreaInsets={insets}
+        labelMaxFontSizeMultiplier={TIGHT_FONT_SCALE}
         onTabPress={({ route }) => navigation.navigate(route.key)}
       />
       <NoticeSnackbar bottom={BAR_HEIGHT} />

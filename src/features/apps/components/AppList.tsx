@@ -1,5 +1,5 @@
 import { atom, useAtomValue } from "jotai";
-import { memo } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions } from "react-native";
 
@@ -40,6 +40,11 @@ export const AppList = memo(function AppList({ query }: AppListProps) {
   const height = Math.round(
     ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
   );
+  const list = useRef<FlatList>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   if (!apps && !failed) return <StateMessage title={t("apps.loading")} />;
   if (!apps) {
@@ -71,6 +76,7 @@ export const AppList = memo(function AppList({ query }: AppListProps) {
   }
   return (
     <FlatList
+      ref={list}
       data={matches}
       keyExtractor={(app) => app.packageName}
       renderItem={({ item }) => (

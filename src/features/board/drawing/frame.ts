@@ -25,7 +25,6 @@ interface Motion {
 function drawScene(brush: Brush, scene: Scene, motion: Motion): void {
   "worklet";
   const { canvas } = brush;
-  // A reply can capture the piece while it is being dragged.
   const held =
     motion.held && scene.position[motion.held.square] === motion.held.piece
       ? motion.held

@@ -61,10 +61,12 @@ export function useBoardGesture(
       const dragged = held.get();
       touch.set(null);
       if (!dragged?.lifted) return;
-      const { square } = dragged;
-      const at = centerOf(over ?? square, orientation);
+      const { square, piece } = dragged;
+      // A reply can capture the piece while it is being dragged.
+      const to = scene.get().position[square] === piece && over ? over : square;
+      const at = centerOf(to, orientation);
       held.set({ ...dragged, finger: at, lifted: false });
-      scheduleOnRN(drop, { square, at }, over === square ? null : over);
+      scheduleOnRN(drop, { square, at }, to === square ? null : to);
     };
 
     return Gesture.Manual()

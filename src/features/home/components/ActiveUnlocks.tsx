@@ -66,7 +66,7 @@ function UnlockRow({ label, grant }: UnlockRowProps) {
       <ActionButton
         mode="contained-tonal"
         label={t("home.relock")}
-        labelStyle={styles.relockLabel}
+        compact
         accessibilityLabel={t("home.relockLabel", { app: label })}
         onPress={() => relock(packageName)}
         testID={`relock-${packageName}`}
@@ -78,5 +78,4 @@ function UnlockRow({ label, grant }: UnlockRowProps) {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   label: { textAlign: "left" },
-  relockLabel: { marginHorizontal: spacing.md },
 });

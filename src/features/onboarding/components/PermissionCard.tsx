@@ -40,14 +40,19 @@ export function PermissionCard({ permission, state }: PermissionCardProps) {
   return (
     <Section flush testID={`permission-${permission}`}>
       <View style={styles.content}>
-        <Text variant="titleMedium" role="heading">
-          {name}
-        </Text>
-        <QuietText>{t(`permissions.reason.${permission}`)}</QuietText>
         <SpreadRow>
+          <Text variant="titleMedium" role="heading">
+            {name}
+          </Text>
           <PermissionStatus granted={granted} />
+        </SpreadRow>
+        <SpreadRow>
+          <QuietText style={styles.reason}>
+            {t(`permissions.reason.${permission}`)}
+          </QuietText>
           <ActionButton
-            mode={granted ? "text" : "contained-tonal"}
+            mode="contained-tonal"
+            compact
             label={t("permissions.open")}
             accessibilityLabel={t("permissions.openLabel", {
               permission: name,
@@ -73,8 +78,9 @@ export function PermissionCard({ permission, state }: PermissionCardProps) {
 }
 
 const styles = StyleSheet.create({
+  reason: { flex: 1, minWidth: "40%" },
   content: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

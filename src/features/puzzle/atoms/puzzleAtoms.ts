@@ -22,5 +22,10 @@ export const refillingAtom = atom(false);
 /** Why the latest refill left the cache short. */
 export const refillProblemAtom = atom<RefillProblem | null>(null);
 
+/** What to tell a user who has no puzzle at hand. */
+export const waitReasonAtom = atom((get) =>
+  get(refillingAtom) ? "loading" : (get(refillProblemAtom) ?? "loading"),
+);
+
 /** Counts stored puzzles, so that a waiting screen gets the first at once. */
 export const arrivalCountAtom = atom(0);

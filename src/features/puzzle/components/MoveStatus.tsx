@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { corner, spacing } from "../../../app/spacing";
+import { corner, spacing, TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { Glyph } from "../../../components/Glyph";
 import { QuietText } from "../../../components/QuietText";
@@ -89,6 +89,7 @@ export function MoveStatus({ attempt, review }: MoveStatusProps) {
         <Text
           variant="titleLarge"
           style={verdict && { color: verdict.color }}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           testID="move-hint"
         >
           {hintText}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
-import { corner, spacing } from "../../../app/spacing";
+import { corner, spacing, TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { BottomSheet, type SheetFrame } from "../../../components/BottomSheet";
 import { useAction } from "../../../hooks/useAction";
@@ -42,7 +42,7 @@ export function PromotionSheet({ color, frame }: PromotionSheetProps) {
               <PieceImage piece={`${color}${promotion}`} size={56} />
               <Text
                 variant="labelLarge"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
                 style={{ color: board.coordinate }}
               >
                 {t(`puzzle.promotion.${promotion}`)}

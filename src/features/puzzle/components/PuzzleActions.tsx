@@ -1,14 +1,25 @@
-import { useSetAtom } from "jotai";
+import { atom, useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
+import { spacing, TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { ActionButton } from "../../../components/ActionButton";
 import { useAction } from "../../../hooks/useAction";
 import { unlockChoiceAtom } from "../../unlock/atoms/choiceAtoms";
-import type { Sitting } from "../atoms/puzzleAtoms";
+import {
+  type Sitting,
+  sittingAtom,
+  waitReasonAtom,
+} from "../atoms/puzzleAtoms";
+import { refillCache } from "../services/puzzleSupply";
 import { leavePuzzle, openPuzzleAfter } from "../services/sitting";
+
+const canRetryAtom = atom(
+  (get) =>
+    !get(sittingAtom)?.attempt &&
+    ["offline", "unusable"].includes(get(waitReasonAtom)),
+);
 
 export function PuzzleActions({ app, attempt }: Sitting) {
   const { t } = useTranslation();
@@ -16,11 +27,15 @@ export function PuzzleActions({ app, attempt }: Sitting) {
   const leave = useAction(leavePuzzle);
   const openNext = useAction(openPuzzleAfter);
   const changeChoice = useSetAtom(unlockChoiceAtom);
+  const refill = useAction(refillCache);
+  const canRetry = useAtomValue(canRetryAtom);
   const phase = attempt?.phase.name;
 
   const onward = (label: string, onPress: () => void, testID: string) => (
     <ActionButton
       mode="contained"
+      compact
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
       label={label}
       onPress={onPress}
       style={styles.onward}
@@ -30,14 +45,16 @@ export function PuzzleActions({ app, attempt }: Sitting) {
 
   // The way out stays at the left, so a double tap on the other button is harmless.
   return (
-    <View style={styles.row}>
+    <View style={styles.row} testID="puzzle-actions">
       <ActionButton
         mode="outlined"
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         textColor={colors.onSurface}
         label={t(phase === "solved" ? "puzzle.done" : "puzzle.giveUp")}
         onPress={leave}
         testID="puzzle-leave"
       />
+      {canRetry && onward(t("common.retry"), refill, "puzzle-retry")}
       {phase === "failed" &&
         onward(t("puzzle.tryAnother"), () => openNext(attempt), "puzzle-next")}
       {phase === "solved" &&
@@ -55,10 +72,9 @@ export function PuzzleActions({ app, attempt }: Sitting) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    flexWrap: "wrap-reverse",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  onward: { flexGrow: 1 },
+  onward: { flex: 1 },
 });

@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { spacing } from "../../../app/spacing";
+import { spacing, TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { AppIcon } from "../../../components/AppIcon";
 import { QuietText } from "../../../components/QuietText";
 import type { NamedApp } from "../../../models/App";
 import type { Puzzle } from "../../../models/Puzzle";
 import { sideToMove } from "../logic/notation";
-import { MAX_LAYOUT_FONT_SCALE } from "../logic/screenLayout";
 
 const ONE_LINE = {
   numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_LAYOUT_FONT_SCALE,
+  maxFontSizeMultiplier: TIGHT_FONT_SCALE,
 };
 
 interface PuzzleHeaderProps {

@@ -27,7 +27,7 @@ export function PuzzleNotes({
   onStep,
 }: PuzzleNotesProps) {
   return (
-    <ScrollView contentContainerStyle={styles.notes}>
+    <ScrollView persistentScrollbar contentContainerStyle={styles.notes}>
       {attempt && <MoveStatus attempt={attempt} review={review} />}
       {attempt && !app && <LowCacheBanner />}
       {attempt && review && (

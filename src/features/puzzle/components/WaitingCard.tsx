@@ -6,12 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { corner } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { providerWaitAtom } from "../../../atoms/storedAtoms";
-import { ActionButton } from "../../../components/ActionButton";
 import { StateMessage } from "../../../components/StateMessage";
 import { useAction } from "../../../hooks/useAction";
 import { useSecondsUntil } from "../../../hooks/useClock";
 import type { NamedApp } from "../../../models/App";
-import { refillingAtom, refillProblemAtom } from "../atoms/puzzleAtoms";
+import { waitReasonAtom } from "../atoms/puzzleAtoms";
 import { refillCache } from "../services/puzzleSupply";
 
 interface WaitingCardProps {
@@ -33,14 +32,12 @@ export function WaitingCard({ app }: WaitingCardProps) {
 
 function WaitingMessage({ app }: WaitingCardProps) {
   const { t } = useTranslation();
-  const refilling = useAtomValue(refillingAtom);
-  const problem = useAtomValue(refillProblemAtom);
-  const refill = useAction(refillCache);
+  const problem = useAtomValue(waitReasonAtom);
 
-  if (refilling || !problem) {
+  if (problem === "loading") {
     return <StateMessage title={t("puzzle.waiting.loading")} />;
   }
-  if (problem === "busy") return <BusyCountdown onOver={refill} />;
+  if (problem === "busy") return <BusyCountdown />;
 
   const staysLocked = app
     ? t("puzzle.waiting.staysLocked", { app: app.label })
@@ -52,24 +49,18 @@ function WaitingMessage({ app }: WaitingCardProps) {
       detail={
         problem === "offline" ? staysLocked : t("puzzle.waiting.unusableDetail")
       }
-    >
-      <ActionButton
-        mode="contained"
-        label={t("common.retry")}
-        onPress={refill}
-        testID="puzzle-retry"
-      />
-    </StateMessage>
+    />
   );
 }
 
-function BusyCountdown({ onOver }: { onOver: () => void }) {
+function BusyCountdown() {
   const { t } = useTranslation();
   const seconds = useSecondsUntil(useAtomValue(providerWaitAtom));
+  const refill = useAction(refillCache);
 
   useEffect(() => {
-    if (seconds === 0) onOver();
-  }, [seconds, onOver]);
+    if (seconds === 0) refill();
+  }, [seconds, refill]);
 
   return (
     <StateMessage

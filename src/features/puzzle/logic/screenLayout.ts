@@ -4,8 +4,6 @@ const PANEL_HEIGHT = 200;
 const PANEL_MIN_WIDTH = 300;
 const PANEL_MAX_WIDTH = 560;
 const BOARD_MAX_SIZE = 720;
-/** Beyond this, larger text scrolls rather than shrinking the board further. */
-export const MAX_LAYOUT_FONT_SCALE = 1.3;
 
 interface Box {
   left: number;
@@ -29,10 +27,7 @@ export function layOutPuzzle(
   const { left, top, right, bottom } = screen.insets;
   const width = screen.width - left - right;
   const height = screen.height - top - bottom;
-  const textScale = Math.min(
-    Math.max(screen.fontScale, 1),
-    MAX_LAYOUT_FONT_SCALE,
-  );
+  const textScale = Math.max(screen.fontScale, 1);
   const headerHeight = Math.round(HEADER_HEIGHT * textScale);
 
   const stackedSize = Math.min(

@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { unlockChoiceAtom } from "../../unlock/atoms/choiceAtoms";
 import { UnlockSheet } from "../../unlock/components/UnlockSheet";
 import { type Sitting, sittingAtom } from "../atoms/puzzleAtoms";
@@ -21,6 +22,9 @@ import { WaitingCard } from "../components/WaitingCard";
 import { useReview } from "../hooks/useReview";
 import { sideToMove } from "../logic/notation";
 import { layOutPuzzle } from "../logic/screenLayout";
+
+// With less, a sheet would cut the hint line in half.
+const ROOM_FOR_SHEET_AND_HINT = 350;
 
 export function PuzzleScreen() {
   const sitting = useAtomValue(sittingAtom);
@@ -46,11 +50,13 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
   const insets = useSafeAreaInsets();
   const { fontScale, scale } = useWindowDimensions();
   const choice = useAtomValue(unlockChoiceAtom);
-  const { review, goToStep } = useReview(attempt);
+  // Under the unlock choice the board shows the final position.
+  const { review, goToStep } = useReview(choice?.raised ? null : attempt);
   const { header, board, panel } = layOutPuzzle({
     ...area,
     insets,
-    fontScale,
+    // Larger text scrolls rather than shrinking the board further.
+    fontScale: Math.min(fontScale, TIGHT_FONT_SCALE),
     pixelRatio: scale,
   });
   const sheetFrame = {
@@ -59,13 +65,12 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
     maxHeight: area.height - panel.top,
   };
   const promoting = attempt?.phase.name === "promoting";
+  const sheetUp = promoting || choice?.raised;
+  const crowded = sheetUp && panel.height < ROOM_FOR_SHEET_AND_HINT;
 
   return (
     <>
-      <View
-        aria-hidden={promoting || choice?.raised}
-        style={StyleSheet.absoluteFill}
-      >
+      <View aria-hidden={sheetUp} style={StyleSheet.absoluteFill}>
         <View style={[styles.part, header]}>
           <PuzzleHeader app={app} puzzle={attempt?.puzzle} />
         </View>
@@ -75,7 +80,7 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
           </View>
           {!attempt && <WaitingCard app={app} />}
         </View>
-        <View style={[styles.part, panel]}>
+        <View style={[styles.part, panel, crowded && styles.unseen]}>
           <PuzzleNotes {...sitting} review={review} onStep={goToStep} />
           {!choice?.raised && <PuzzleActions {...sitting} />}
         </View>
@@ -99,8 +104,9 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: "hidden" },
+  screen: { flex: 1 },
   part: { position: "absolute" },
   // A dragged piece passes over the neighbours.
   onTop: { zIndex: 1 },
+  unseen: { opacity: 0 },
 });

@@ -10,12 +10,16 @@ import {
 import { Text, TouchableRipple } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { corner, spacing, TOUCH_TARGET } from "../../../app/spacing";
+import {
+  corner,
+  spacing,
+  TOUCH_TARGET,
+  TIGHT_FONT_SCALE,
+} from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { ActionButton } from "../../../components/ActionButton";
 import { BottomSheet, type SheetFrame } from "../../../components/BottomSheet";
 import { Glyph } from "../../../components/Glyph";
-import { InlineBanner } from "../../../components/InlineBanner";
 import { useAction } from "../../../hooks/useAction";
 import { GRANT_KINDS, type GrantKind } from "../../../models/UnlockGrant";
 import { type UnlockChoice, unlockChoiceAtom } from "../atoms/choiceAtoms";
@@ -50,18 +54,24 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
 
   return (
     <BottomSheet
-      title={t("unlock.title", { app: choice.app.label })}
+      title={t(failed ? "unlock.failedTitle" : "unlock.title", {
+        app: choice.app.label,
+      })}
       frame={frame}
       onDismiss={() => changeChoice({ raised: false })}
       testID="unlock-sheet"
     >
       <ScrollView persistentScrollbar contentContainerStyle={styles.stack}>
         {failed && (
-          <InlineBanner
-            tone="error"
-            text={t(`unlock.${status}`)}
+          <Text
+            variant="labelLarge"
+            role="alert"
+            aria-live="polite"
+            style={[styles.error, { color: colors.error }]}
             testID="unlock-error"
-          />
+          >
+            {t(`unlock.${status}`)}
+          </Text>
         )}
         <View role="radiogroup" style={[styles.stack, asTiles && styles.tiles]}>
           {GRANT_KINDS.map((option) => (
@@ -75,7 +85,7 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
           ))}
         </View>
       </ScrollView>
-      <View style={styles.foot}>
+      <View style={styles.foot} testID="unlock-foot">
         <TouchableRipple
           borderless
           role="checkbox"
@@ -92,7 +102,7 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
             />
             <Text
               variant="bodyMedium"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
               style={styles.keepSolvingText}
             >
               {t("unlock.keepSolving")}
@@ -104,7 +114,7 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
           label={t(failed ? "common.retry" : "unlock.confirm")}
           icon="lock-open-variant"
           loading={status === "working"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           onPress={() => confirm({ kind, keepSolving })}
           testID="unlock-confirm"
         />
@@ -115,6 +125,7 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
+  error: { paddingLeft: spacing.xs },
   tiles: { flexDirection: "row" },
   foot: {
     flexDirection: "row",
