@@ -35,6 +35,12 @@ export async function listenOnLoopback(handle: RequestListener) {
 
 /** Builds the development phone for production and serves it. */
 export function serveProductionBuild(name: string) {
-  runExpo("export", "dev", "--platform", "web", "--output-dir", `dist/${name}`);
+  runExpo("dev", [
+    "export",
+    "--platform",
+    "web",
+    "--output-dir",
+    `dist/${name}`,
+  ]);
   return listenOnLoopback(sirv(`dev/dist/${name}`));
 }

@@ -1,10 +1,5 @@
 import { runExpo } from "./expo";
 
-runExpo(
-  "start",
-  "dev",
-  "--web",
-  "--localhost",
-  "--port",
-  process.env.PORT ?? "8081",
-);
+const port = process.env.PORT ?? "8081";
+
+runExpo("dev", ["start", "--web", "--localhost", "--port", port]);

@@ -1,15 +1,19 @@
 import { execFileSync } from "node:child_process";
 
-/** Runs Expo's command line without its account checks and telemetry. */
-export function runExpo(...args: string[]): void {
+const SETTINGS = {
+  // No account checks, telemetry or announcements on the local network.
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_BONJOUR: "0",
+  // One bundle, so that nothing more is built while the page is in use.
+  EXPO_NO_METRO_LAZY: "1",
+};
+
+/** "." is the phone's project, and "dev" the development phone's. */
+export function runExpo(project: "." | "dev", args: string[]): void {
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+    cwd: project,
     stdio: "inherit",
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      // One bundle: a lazily built part can reload the page while it is in use.
-      EXPO_NO_METRO_LAZY: "1",
-    },
+    env: { ...process.env, ...SETTINGS },
   });
 }
