@@ -1,5 +1,5 @@
 /** Locks cannot be enforced without these. */
-export const REQUIRED_PERMISSIONS = ["usageAccess", "overlay"] as const;
+const REQUIRED_PERMISSIONS = ["usageAccess", "overlay"] as const;
 export const PERMISSIONS = [...REQUIRED_PERMISSIONS, "notifications"] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];

@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 
 import type { AttemptProgress } from "../../models/Attempt";
 import type { Database } from "./database";
+import { addToTally, noteSolveTime } from "./history";
 import { attempts, puzzles, unclaimedSolves } from "./schema";
 
 const isOpen = eq(attempts.result, "inProgress");
@@ -42,8 +43,13 @@ export function saveProgress(
     .where(and(eq(attempts.puzzleId, puzzleId), isOpen))
     .returning({ packageName: attempts.packageName })
     .all();
+  if (!attempt || progress.result === "inProgress") return;
 
-  if (progress.result === "solved" && attempt?.packageName) {
+  addToTally(db, progress.result);
+  if (progress.result !== "solved") return;
+
+  noteSolveTime(db, now);
+  if (attempt.packageName) {
     const solve = { packageName: attempt.packageName, puzzleId, solvedAt: now };
     db.insert(unclaimedSolves)
       .values(solve)
@@ -53,8 +59,8 @@ export function saveProgress(
 }
 
 export function abandonOpenAttempts(db: Database, now: number): void {
-  db.update(attempts)
-    .set({ result: "abandoned", endedAt: now })
-    .where(isOpen)
-    .run();
+  const open = db.select().from(attempts).where(isOpen).all();
+  for (const { puzzleId, movesCorrect } of open) {
+    saveProgress(db, puzzleId, { result: "abandoned", movesCorrect }, now);
+  }
 }

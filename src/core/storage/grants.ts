@@ -6,6 +6,7 @@ import type {
   UnlockGrant,
 } from "../../models/UnlockGrant";
 import type { Database } from "./database";
+import { addToTally } from "./history";
 import { unclaimedSolves, unlockGrants } from "./schema";
 
 const isUnrevoked = isNull(unlockGrants.revokedAt);
@@ -47,6 +48,7 @@ export function claimSolve(
   db.insert(unlockGrants)
     .values({ packageName, puzzleId, ...terms })
     .run();
+  addToTally(db, terms.kind);
 }
 
 /** Starts over a grant that was saved but never came into force. */
@@ -55,10 +57,15 @@ export function restartGrant(
   puzzleId: string,
   terms: GrantTerms,
 ): void {
+  const isThisGrant = eq(unlockGrants.puzzleId, puzzleId);
+  const earlier = db.select().from(unlockGrants).where(isThisGrant).get();
+  if (!earlier) throw new Error(`Puzzle ${puzzleId} has no grant`);
   db.update(unlockGrants)
     .set({ ...terms, revokedAt: null })
-    .where(eq(unlockGrants.puzzleId, puzzleId))
+    .where(isThisGrant)
     .run();
+  addToTally(db, earlier.kind, -1);
+  addToTally(db, terms.kind);
 }
 
 export function revokeGrant(

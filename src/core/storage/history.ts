@@ -1,18 +1,45 @@
 import { eq, gte, isNotNull, lt, ne, sql } from "drizzle-orm";
 
-import type { AttemptEnding } from "../../models/Attempt";
-import type { GrantKind } from "../../models/UnlockGrant";
 import { countRows } from "./countRows";
 import type { Database } from "./database";
-import { attempts, unlockGrants } from "./schema";
+import { attempts, solveDays, tallies, unlockGrants } from "./schema";
 
-export function countAttempts(db: Database, ending: AttemptEnding): number {
-  return countRows(db, attempts, eq(attempts.result, ending));
+type TallyName = typeof tallies.$inferSelect.name;
+
+export function addToTally(db: Database, name: TallyName, amount = 1): void {
+  db.insert(tallies)
+    .values({ name, total: amount })
+    .onConflictDoUpdate({
+      target: tallies.name,
+      set: { total: sql`total + ${amount}` },
+    })
+    .run();
 }
 
-export function countGrants(db: Database, kind: GrantKind): number {
-  const { counted, kind: kindColumn } = unlockGrants;
-  return countRows(db, unlockGrants, eq(counted, true), eq(kindColumn, kind));
+export function readTallies(db: Database): (name: TallyName) => number {
+  const rows = db.select().from(tallies).all();
+  return (name) => rows.find((row) => row.name === name)?.total ?? 0;
+}
+
+export function noteSolveTime(db: Database, time: number): void {
+  const utcDay = new Date(time).toISOString().slice(0, 10);
+  db.insert(solveDays)
+    .values({ utcDay, firstMs: time, lastMs: time })
+    .onConflictDoUpdate({
+      target: solveDays.utcDay,
+      set: {
+        firstMs: sql`min(firstMs, ${time})`,
+        lastMs: sql`max(lastMs, ${time})`,
+      },
+    })
+    .run();
+}
+
+/** Oldest first: at least one solve from every local day that has any. */
+export function listSolveTimes(db: Database): number[] {
+  const { utcDay, firstMs, lastMs } = solveDays;
+  const query = db.select({ firstMs, lastMs }).from(solveDays).orderBy(utcDay);
+  return db.values<number[]>(query.getSQL()).flat();
 }
 
 /** Counts from `start` up to, but not including, `end`. */
@@ -26,31 +53,9 @@ export function countSolves(db: Database, start: number, end: number): number {
   );
 }
 
-/**
- * The first and the last solve of each UTC day, oldest first. A UTC day meets
- * at most two local days, so these touch every local day with a solve, in any
- * time zone. The query hops along the index: its cost follows days, not solves.
- */
-export function listDailySolveBounds(db: Database): number[] {
-  const rows = db.values<[string, string]>(sql`
-    with recursive days(firstSolve) as (
-      select min(endedAt) from attempts where result = 'solved'
-      union all
-      select (
-        select min(endedAt) from attempts
-        where result = 'solved' and endedAt >= date(firstSolve, '+1 day')
-      ) from days where firstSolve is not null
-    )
-    select firstSolve, (
-      select max(endedAt) from attempts
-      where result = 'solved' and endedAt < date(firstSolve, '+1 day')
-    ) from days where firstSolve is not null
-  `);
-  return rows.flat().map(Date.parse);
-}
-
 export function clearHistory(db: Database): void {
   db.delete(attempts).where(ne(attempts.result, "inProgress")).run();
   db.delete(unlockGrants).where(isNotNull(unlockGrants.revokedAt)).run();
-  db.update(unlockGrants).set({ counted: false }).run();
+  db.delete(tallies).run();
+  db.delete(solveDays).run();
 }

@@ -8,7 +8,11 @@ import {
   uniqueIndex,
 } from "drizzle-orm/sqlite-core";
 
-import { ATTEMPT_CONTEXTS, ATTEMPT_RESULTS } from "../../models/Attempt";
+import {
+  ATTEMPT_CONTEXTS,
+  ATTEMPT_ENDINGS,
+  ATTEMPT_RESULTS,
+} from "../../models/Attempt";
 import { DIFFICULTIES } from "../../models/Puzzle";
 import { GRANT_KINDS } from "../../models/UnlockGrant";
 
@@ -106,13 +110,26 @@ export const unlockGrants = sqliteTable(
     // One solve earns one grant.
     puzzleId: text().notNull().unique(),
     revokedAt: datetime(),
-    /** False for a grant that was running when the statistics were reset. */
-    counted: flag().default(true),
   },
   (table) => [
     uniqueIndex("unlockGrants_unrevoked")
       .on(table.packageName)
       .where(sql`revokedAt is null`),
-    index("unlockGrants_by_kind").on(table.counted, table.kind),
   ],
 );
+
+/** Running totals since the last reset, so that Stats counts no history. */
+export const tallies = sqliteTable("tallies", {
+  name: text({ enum: [...ATTEMPT_ENDINGS, ...GRANT_KINDS] }).primaryKey(),
+  total: integer().notNull(),
+});
+
+/**
+ * The first and the last solve of each UTC day. A UTC day meets at most two
+ * local days, so these give the streaks in whatever time zone the phone is in.
+ */
+export const solveDays = sqliteTable("solveDays", {
+  utcDay: text().primaryKey(),
+  firstMs: integer().notNull(),
+  lastMs: integer().notNull(),
+});

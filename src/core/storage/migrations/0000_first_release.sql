@@ -48,6 +48,17 @@ CREATE TABLE `settings` (
 	`onboardingDone` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `solveDays` (
+	`utcDay` text PRIMARY KEY NOT NULL,
+	`firstMs` integer NOT NULL,
+	`lastMs` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tallies` (
+	`name` text PRIMARY KEY NOT NULL,
+	`total` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `unclaimedSolves` (
 	`packageName` text PRIMARY KEY NOT NULL,
 	`puzzleId` text NOT NULL,
@@ -61,10 +72,8 @@ CREATE TABLE `unlockGrants` (
 	`startedAt` text NOT NULL,
 	`expiresAt` text,
 	`puzzleId` text NOT NULL,
-	`revokedAt` text,
-	`counted` integer DEFAULT true NOT NULL
+	`revokedAt` text
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `unlockGrants_puzzleId_unique` ON `unlockGrants` (`puzzleId`);--> statement-breakpoint
-CREATE UNIQUE INDEX `unlockGrants_unrevoked` ON `unlockGrants` (`packageName`) WHERE revokedAt is null;--> statement-breakpoint
-CREATE INDEX `unlockGrants_by_kind` ON `unlockGrants` (`counted`,`kind`);
+CREATE UNIQUE INDEX `unlockGrants_unrevoked` ON `unlockGrants` (`packageName`) WHERE revokedAt is null;

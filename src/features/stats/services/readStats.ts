@@ -3,10 +3,9 @@ import { startOfDay } from "date-fns/startOfDay";
 
 import type { Database } from "../../../core/storage/database";
 import {
-  countAttempts,
-  countGrants,
   countSolves,
-  listDailySolveBounds,
+  listSolveTimes,
+  readTallies,
 } from "../../../core/storage/history";
 import { GRANT_KINDS } from "../../../models/UnlockGrant";
 import { findStreaks, solveRate } from "../logic/figures";
@@ -26,18 +25,19 @@ export function readDay(db: Database, now: number, daysAgo = 0): DayCount {
 }
 
 export function readStats(db: Database, now: number) {
+  const tally = readTallies(db);
   const totals = {
-    solved: countAttempts(db, "solved"),
-    failed: countAttempts(db, "failed"),
-    abandoned: countAttempts(db, "abandoned"),
+    solved: tally("solved"),
+    failed: tally("failed"),
+    abandoned: tally("abandoned"),
   };
   return {
     totals,
     solveRate: solveRate(totals.solved, totals.failed),
-    streaks: findStreaks(listDailySolveBounds(db), now),
+    streaks: findStreaks(listSolveTimes(db), now),
     unlocks: GRANT_KINDS.map((kind) => ({
       kind,
-      count: countGrants(db, kind),
+      count: tally(kind),
     })),
     recentDays: Array.from({ length: RECENT_DAYS }, (_, daysAgo) =>
       readDay(db, now, daysAgo),
