@@ -1,4 +1,5 @@
-import * as z from "zod/mini";
+// Metro shakes no trees, and the other entry points bring all of Zod's locales.
+import { z } from "zod/v3";
 
 import type { RawPuzzle } from "../../models/Puzzle";
 
@@ -7,17 +8,17 @@ const MAX_PGN_LENGTH = 5000;
 const MAX_SOLUTION_LENGTH = 99;
 const MAX_BATCH_LENGTH = 50;
 
-const uciMove = z.string().check(z.regex(/^([a-h][1-8]){2}[qrbn]?$/));
+const uciMove = z.string().regex(/^([a-h][1-8]){2}[qrbn]?$/);
 
 const puzzleResponse = z.object({
-  game: z.object({ pgn: z.string().check(z.maxLength(MAX_PGN_LENGTH)) }),
+  game: z.object({ pgn: z.string().max(MAX_PGN_LENGTH) }),
   puzzle: z.object({
-    id: z.string().check(z.minLength(1)),
-    rating: z.int(),
-    initialPly: z.int(),
-    solution: z.array(uciMove).check(z.maxLength(MAX_SOLUTION_LENGTH)),
+    id: z.string().min(1),
+    rating: z.number().int().safe(),
+    initialPly: z.number().int().safe(),
+    solution: z.array(uciMove).max(MAX_SOLUTION_LENGTH),
     // Themes are only shown, so a puzzle is still good without them.
-    themes: z.catch(z.array(z.string()), []),
+    themes: z.array(z.string()).catch([]),
   }),
 });
 
