@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Text } from "react-native-paper";
 import Animated, {
@@ -52,6 +52,8 @@ export function BottomSheet({
     drop.set(withTiming(0, { duration: SLIDE_MS, reduceMotion }));
   }, [drop, reduceMotion]);
 
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
   const pullDown = Gesture.Pan()
     .onUpdate((event) => drop.set(Math.max(0, event.translationY)))
     .onEnd((event, completed) => {
@@ -96,7 +98,6 @@ export function BottomSheet({
             <Text
               variant="titleLarge"
               role="heading"
-              aria-live="polite"
               numberOfLines={1}
               maxFontSizeMultiplier={TIGHT_FONT_SCALE}
             >

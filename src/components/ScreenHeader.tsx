@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Appbar } from "react-native-paper";
 
-import { TOUCH_TARGET, TIGHT_FONT_SCALE } from "../app/spacing";
+import { TIGHT_FONT_SCALE, TOUCH_TARGET } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 
 interface ScreenHeaderProps {

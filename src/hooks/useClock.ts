@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { startOfDay } from "date-fns/startOfDay";
 import { useAtomValue } from "jotai";
-import { useCallback, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 
 import { foregroundAtom, servicesAtom } from "../atoms/deviceAtoms";
 
@@ -27,8 +27,14 @@ export function useClock(select: (now: number) => number): number {
   return useSyncExternalStore(subscribe, () => select(clock.now()));
 }
 
-export function useSecondsUntil(deadline: number): number {
-  return useClock((now) => Math.max(0, Math.ceil((deadline - now) / 1000)));
+export function useSecondsUntil(deadline: number, onOver?: () => void): number {
+  const seconds = useClock((now) =>
+    Math.max(0, Math.ceil((deadline - now) / 1000)),
+  );
+  useEffect(() => {
+    if (seconds === 0) onOver?.();
+  }, [seconds, onOver]);
+  return seconds;
 }
 
 /** The start of the local day. */

@@ -1,5 +1,5 @@
 import { atom, useAtomValue } from "jotai";
-import { memo, useEffect, useRef } from "react";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions } from "react-native";
 
@@ -12,7 +12,7 @@ import { ActionButton } from "../../../components/ActionButton";
 import { StateMessage } from "../../../components/StateMessage";
 import { useAction } from "../../../hooks/useAction";
 import { setAppLocked } from "../../unlock/services/lockChanges";
-import { indexApps, searchApps } from "../logic/appSearch";
+import { indexApps, type ListedApp, searchApps } from "../logic/appSearch";
 import { refreshInstalledApps } from "../services/appListing";
 import { AppRow } from "./AppRow";
 
@@ -40,7 +40,18 @@ export const AppList = memo(function AppList({ query }: AppListProps) {
   const height = Math.round(
     ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
   );
-  const list = useRef<FlatList>(null);
+  const renderRow = useCallback(
+    ({ item }: { item: ListedApp }) => (
+      <AppRow
+        app={item}
+        locked={locked.has(item.packageName)}
+        height={height}
+        onToggle={toggle}
+      />
+    ),
+    [locked, height, toggle],
+  );
+  const list = useRef<FlatList<ListedApp>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -79,20 +90,14 @@ export const AppList = memo(function AppList({ query }: AppListProps) {
       ref={list}
       data={matches}
       keyExtractor={(app) => app.packageName}
-      renderItem={({ item }) => (
-        <AppRow
-          app={item}
-          locked={locked.has(item.packageName)}
-          height={height}
-          onToggle={toggle}
-        />
-      )}
+      renderItem={renderRow}
       getItemLayout={(_, index) => ({
         index,
         length: height,
         offset: height * index,
       })}
-      windowSize={5}
+      // While typing, rows off the screen would be built only to be thrown away.
+      windowSize={query ? 3 : 5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       testID="apps-list"

@@ -41,7 +41,11 @@ interface BoardState {
 export function useBoardMotion(state: BoardState): BoardMotion {
   const reduceMotion = useMotionSetting();
   const { position, marked } = state;
-  const scene = useSharedValue<Scene>({ position, marked, sprites: [] });
+  const scene = useSharedValue<Scene>(() => ({
+    position,
+    marked,
+    sprites: planTransition(state.setup, state.setup, state.orientation),
+  }));
   const slide = useSharedValue(1);
   const shake = useSharedValue(1);
   const held = useSharedValue<HeldPiece | null>(null);

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { spacing } from "../../../app/spacing";
 import { grantsAtom, lockedAppsAtom } from "../../../atoms/storedAtoms";
 import { ActionButton } from "../../../components/ActionButton";
 import { AppIcon } from "../../../components/AppIcon";

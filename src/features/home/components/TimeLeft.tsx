@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
@@ -17,12 +16,7 @@ interface TimeLeftProps {
 export function TimeLeft({ expiresAt }: TimeLeftProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const seconds = useSecondsUntil(expiresAt);
-  const retireExpired = useAction(refreshLocks);
-
-  useEffect(() => {
-    if (seconds === 0) retireExpired();
-  }, [seconds, retireExpired]);
+  const seconds = useSecondsUntil(expiresAt, useAction(refreshLocks));
 
   return (
     <Text

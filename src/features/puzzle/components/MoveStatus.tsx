@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -9,7 +10,6 @@ import { QuietText } from "../../../components/QuietText";
 import { PieceImage } from "../../board/components/PieceImage";
 import { useSpokenMove } from "../hooks/useSpokenMove";
 import { type Attempt, latestPly } from "../logic/attemptMachine";
-import type { Review } from "../logic/boardView";
 import { sideToMove } from "../logic/notation";
 import type { Ply } from "../logic/rules";
 
@@ -26,15 +26,16 @@ const HINTS = {
 
 interface MoveStatusProps {
   attempt: Attempt;
-  review: Review | null;
 }
 
 /** The hint line. As a live region it also announces replies and verdicts. */
-export function MoveStatus({ attempt, review }: MoveStatusProps) {
+export const MoveStatus = memo(function MoveStatus({
+  attempt,
+}: MoveStatusProps) {
   const { t } = useTranslation();
   const { colors, board } = useAppTheme();
   const speak = useSpokenMove();
-  const { phase, puzzle, line } = attempt;
+  const { phase, puzzle } = attempt;
   const solver = sideToMove(puzzle.fen);
   const hint = HINTS[phase.name];
   const hintText = t(`puzzle.hint.${hint}`);
@@ -50,11 +51,10 @@ export function MoveStatus({ attempt, review }: MoveStatusProps) {
 
   const detail = (name: (ply: Ply) => string) => {
     const move = name(latestPly(attempt));
-    const best = review?.solution[line.length];
-    if (phase.name === "failed" && best) {
+    if (phase.name === "failed") {
       return t("puzzle.detail.missed", {
         move: name(phase.wrong),
-        best: name(best),
+        best: name(phase.best),
       });
     }
     if (phase.name === "solved") return t("puzzle.detail.solved", { move });
@@ -98,7 +98,7 @@ export function MoveStatus({ attempt, review }: MoveStatusProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },

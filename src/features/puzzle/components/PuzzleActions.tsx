@@ -1,4 +1,5 @@
 import { atom, useAtomValue, useSetAtom } from "jotai";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,12 +7,10 @@ import { spacing, TIGHT_FONT_SCALE } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { ActionButton } from "../../../components/ActionButton";
 import { useAction } from "../../../hooks/useAction";
+import type { NamedApp } from "../../../models/App";
 import { unlockChoiceAtom } from "../../unlock/atoms/choiceAtoms";
-import {
-  type Sitting,
-  sittingAtom,
-  waitReasonAtom,
-} from "../atoms/puzzleAtoms";
+import { sittingAtom, waitReasonAtom } from "../atoms/puzzleAtoms";
+import type { Attempt } from "../logic/attemptMachine";
 import { refillCache } from "../services/puzzleSupply";
 import { leavePuzzle, openPuzzleAfter } from "../services/sitting";
 
@@ -21,7 +20,16 @@ const canRetryAtom = atom(
     ["offline", "unusable"].includes(get(waitReasonAtom)),
 );
 
-export function PuzzleActions({ app, attempt }: Sitting) {
+interface PuzzleActionsProps {
+  app: NamedApp | null;
+  /** The attempt, once it has ended. */
+  ended: Attempt | null;
+}
+
+export const PuzzleActions = memo(function PuzzleActions({
+  app,
+  ended,
+}: PuzzleActionsProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const leave = useAction(leavePuzzle);
@@ -29,7 +37,7 @@ export function PuzzleActions({ app, attempt }: Sitting) {
   const changeChoice = useSetAtom(unlockChoiceAtom);
   const refill = useAction(refillCache);
   const canRetry = useAtomValue(canRetryAtom);
-  const phase = attempt?.phase.name;
+  const phase = ended?.phase.name;
 
   const onward = (label: string, onPress: () => void, testID: string) => (
     <ActionButton
@@ -56,7 +64,7 @@ export function PuzzleActions({ app, attempt }: Sitting) {
       />
       {canRetry && onward(t("common.retry"), refill, "puzzle-retry")}
       {phase === "failed" &&
-        onward(t("puzzle.tryAnother"), () => openNext(attempt), "puzzle-next")}
+        onward(t("puzzle.tryAnother"), () => openNext(ended), "puzzle-next")}
       {phase === "solved" &&
         (app
           ? onward(
@@ -64,10 +72,10 @@ export function PuzzleActions({ app, attempt }: Sitting) {
               () => changeChoice({ raised: true }),
               "puzzle-choose",
             )
-          : onward(t("puzzle.next"), () => openNext(attempt), "puzzle-next"))}
+          : onward(t("puzzle.next"), () => openNext(ended), "puzzle-next"))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

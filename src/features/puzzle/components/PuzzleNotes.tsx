@@ -28,7 +28,7 @@ export function PuzzleNotes({
 }: PuzzleNotesProps) {
   return (
     <ScrollView persistentScrollbar contentContainerStyle={styles.notes}>
-      {attempt && <MoveStatus attempt={attempt} review={review} />}
+      {attempt && <MoveStatus attempt={attempt} />}
       {attempt && !app && <LowCacheBanner />}
       {attempt && review && (
         <>

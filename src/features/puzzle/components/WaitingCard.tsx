@@ -1,5 +1,4 @@
 import { useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -55,12 +54,8 @@ function WaitingMessage({ app }: WaitingCardProps) {
 
 function BusyCountdown() {
   const { t } = useTranslation();
-  const seconds = useSecondsUntil(useAtomValue(providerWaitAtom));
   const refill = useAction(refillCache);
-
-  useEffect(() => {
-    if (seconds === 0) refill();
-  }, [seconds, refill]);
+  const seconds = useSecondsUntil(useAtomValue(providerWaitAtom), refill);
 
   return (
     <StateMessage

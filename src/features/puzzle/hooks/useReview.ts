@@ -10,11 +10,9 @@ import { replayLine } from "../logic/replay";
 
 const WRONG_MOVE_SHOWN_MS = 600;
 
-/** Null until the attempt is solved or failed. */
-export function useReview(attempt: Attempt | null) {
+/** Steps through the solution of an attempt that has ended. */
+export function useReview(ended: Attempt | null) {
   const [cursor, setCursor] = useState<{ attempt: Attempt; step: number }>();
-  const phase = attempt?.phase.name;
-  const ended = phase === "solved" || phase === "failed" ? attempt : null;
 
   const solution = useMemo(
     () =>
@@ -26,8 +24,11 @@ export function useReview(attempt: Attempt | null) {
   const review = useMemo((): Review | null => {
     if (!ended || !solution) return null;
     if (cursor?.attempt === ended) return { solution, step: cursor.step };
-    return { solution, step: phase === "solved" ? solution.length : null };
-  }, [ended, solution, cursor, phase]);
+    return {
+      solution,
+      step: ended.phase.name === "solved" ? solution.length : null,
+    };
+  }, [ended, solution, cursor]);
 
   const showsWrongMove = review?.step === null;
   useEffect(() => {

@@ -12,7 +12,7 @@ type Phase =
   /** A move made during the wait is held, and judged after the reply. */
   | { name: "replying"; premove?: Move }
   | { name: "solved" }
-  | { name: "failed"; wrong: Ply }
+  | { name: "failed"; wrong: Ply; best: Ply }
   | { name: "abandoned" };
 
 export interface Attempt {
@@ -79,7 +79,10 @@ function submit(attempt: Attempt, move: Move): Attempt {
     case "needsPromotion":
       return { ...attempt, phase: { name: "promoting", move } };
     case "wrong":
-      return { ...attempt, phase: { name: "failed", wrong: judgement.ply } };
+      return {
+        ...attempt,
+        phase: { name: "failed", wrong: judgement.ply, best: judgement.best },
+      };
     case "correct":
       return {
         ...attempt,

@@ -20,31 +20,31 @@ export function viewAttempt(
   attempt: Attempt,
   review: Review | null,
 ): BoardView {
-  const { phase } = attempt;
-  if (review) return viewReview(attempt, review);
+  const { phase, line, puzzle } = attempt;
 
-  const view = viewPly(latestPly(attempt));
-  if (phase.name === "replying") view.marks.premove = phase.premove;
-  if (phase.name === "promoting") {
-    view.position[phase.move.to] = view.position[phase.move.from];
-    delete view.position[phase.move.from];
+  if (review && review.step !== null) {
+    const reached = review.solution[review.step - 1] ?? openingPly(puzzle);
+    return phase.name === "failed" && review.step === line.length
+      ? viewPly(reached, { wrong: phase.wrong.move, arrow: phase.best.move })
+      : viewPly(reached);
   }
-  return view;
-}
 
-function viewReview(
-  { puzzle, line, phase }: Attempt,
-  { solution, step }: Review,
-): BoardView {
-  const reached = solution[(step ?? 0) - 1] ?? openingPly(puzzle);
-  if (phase.name !== "failed") return viewPly(reached);
-
-  const wrong = phase.wrong.move;
-  if (step === null)
-    return viewPly(phase.wrong, { lastMove: undefined, wrong });
-  return step === line.length
-    ? viewPly(reached, { wrong, arrow: solution[step]?.move })
-    : viewPly(reached);
+  switch (phase.name) {
+    case "failed":
+      return viewPly(phase.wrong, {
+        lastMove: undefined,
+        wrong: phase.wrong.move,
+      });
+    case "replying":
+      return viewPly(latestPly(attempt), { premove: phase.premove });
+    case "promoting": {
+      const view = viewPly(latestPly(attempt));
+      const { [phase.move.from]: pawn, ...others } = view.position;
+      return { ...view, position: { ...others, [phase.move.to]: pawn } };
+    }
+    default:
+      return viewPly(latestPly(attempt));
+  }
 }
 
 function viewPly(ply: Ply, marks?: BoardMarks): BoardView {

@@ -4,7 +4,8 @@ import { givesMate, playMove, type Ply } from "./rules";
 
 type Judgement =
   | { verdict: "illegal" | "needsPromotion" }
-  | { verdict: "correct" | "wrong"; ply: Ply };
+  | { verdict: "correct"; ply: Ply }
+  | { verdict: "wrong"; ply: Ply; best: Ply };
 
 /** `remaining` is the rest of the solution, the expected move first. */
 export function judgeMove(
@@ -19,10 +20,15 @@ export function judgeMove(
     return { verdict: "needsPromotion" };
   }
 
-  const correct =
-    toUci(ply.move) === expected ||
-    (remaining.length === 1 && givesMate(ply)) ||
-    // The solution may spell the same castling the other way.
-    playMove(fen, parseUci(expected))?.san === ply.san;
-  return { verdict: correct ? "correct" : "wrong", ply };
+  const isFinalMate = remaining.length === 1 && givesMate(ply);
+  if (toUci(ply.move) === expected || isFinalMate) {
+    return { verdict: "correct", ply };
+  }
+
+  const best = playMove(fen, parseUci(expected));
+  if (!best) throw new Error(`The solution's ${expected} is illegal in ${fen}`);
+  // The solution may spell the same castling the other way.
+  return best.san === ply.san
+    ? { verdict: "correct", ply }
+    : { verdict: "wrong", ply, best };
 }

@@ -19,6 +19,7 @@ import { PuzzleBoard } from "../components/PuzzleBoard";
 import { PuzzleHeader } from "../components/PuzzleHeader";
 import { PuzzleNotes } from "../components/PuzzleNotes";
 import { WaitingCard } from "../components/WaitingCard";
+import { useEndedAttempt } from "../hooks/useEndedAttempt";
 import { useReview } from "../hooks/useReview";
 import { sideToMove } from "../logic/notation";
 import { layOutPuzzle } from "../logic/screenLayout";
@@ -49,9 +50,11 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
   const { app, attempt } = sitting;
   const insets = useSafeAreaInsets();
   const { fontScale, scale } = useWindowDimensions();
-  const choice = useAtomValue(unlockChoiceAtom);
+  const ended = useEndedAttempt(attempt);
+  const offered = useAtomValue(unlockChoiceAtom);
+  const choice = ended && offered;
   // Under the unlock choice the board shows the final position.
-  const { review, goToStep } = useReview(choice?.raised ? null : attempt);
+  const { review, goToStep } = useReview(choice?.raised ? null : ended);
   const { header, board, panel } = layOutPuzzle({
     ...area,
     insets,
@@ -70,19 +73,24 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
 
   return (
     <>
-      <View aria-hidden={sheetUp} style={StyleSheet.absoluteFill}>
+      {/* Never flattened, or Android would move the canvas to a new parent. */}
+      <View
+        collapsable={false}
+        aria-hidden={sheetUp}
+        style={StyleSheet.absoluteFill}
+      >
         <View style={[styles.part, header]}>
           <PuzzleHeader app={app} puzzle={attempt?.puzzle} />
         </View>
         <View style={[styles.part, styles.onTop, board]}>
-          <View aria-hidden={!attempt}>
+          <View collapsable={false} aria-hidden={!attempt}>
             <PuzzleBoard size={board.width} attempt={attempt} review={review} />
           </View>
           {!attempt && <WaitingCard app={app} />}
         </View>
         <View style={[styles.part, panel, crowded && styles.unseen]}>
           <PuzzleNotes {...sitting} review={review} onStep={goToStep} />
-          {!choice?.raised && <PuzzleActions {...sitting} />}
+          {!choice?.raised && <PuzzleActions app={app} ended={ended} />}
         </View>
       </View>
       <GiveUpPrompt {...sitting} />

@@ -12,7 +12,11 @@ export function FaultGate({ children }: PropsWithChildren) {
   const retry = useAction(retryFaults);
   return (
     <>
-      <View aria-hidden={fault !== undefined} style={StyleSheet.absoluteFill}>
+      <View
+        collapsable={false}
+        aria-hidden={fault !== undefined}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
       {fault && <RecoveryScreen error={fault.error} onRetry={retry} />}

@@ -13,8 +13,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   corner,
   spacing,
-  TOUCH_TARGET,
   TIGHT_FONT_SCALE,
+  TOUCH_TARGET,
 } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { ActionButton } from "../../../components/ActionButton";

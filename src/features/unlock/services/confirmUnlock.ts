@@ -9,7 +9,7 @@ import { grantTerms } from "../logic/grantRules";
 import { launchApp } from "./launchApp";
 import { publishPlan } from "./planPublisher";
 
-export interface UnlockSelection {
+interface UnlockSelection {
   kind: GrantKind;
   keepSolving: boolean;
 }
