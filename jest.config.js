@@ -15,6 +15,10 @@ module.exports = {
       preset: "jest-expo/android",
       roots: ["<rootDir>/__tests__"],
       testMatch: ["**/*.android.test.js"],
+      setupFiles: ["<rootDir>/__tests__/support/nativeMocks.js"],
+      transformIgnorePatterns: [
+        "node_modules/(?!.*(react-native|expo|@react-navigation))",
+      ],
     },
   ],
 };

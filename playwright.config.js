@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const { defineConfig } = require("@playwright/test");
 
 const { findChromium } = require("./scripts/browser");
@@ -6,6 +8,7 @@ module.exports = defineConfig({
   testDir: "__tests__/e2e",
   globalSetup: "./__tests__/e2e/support/serveApp.js",
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -27,7 +27,8 @@ function preventFling(event: TouchEvent): void {
 export async function bootWorkbench() {
   const query = new URLSearchParams(location.search);
   const databaseUrl = query.get("database");
-  const saved = databaseUrl ? null : loadSaved();
+  const saves = !databaseUrl && query.get("save") !== "no";
+  const saved = saves ? loadSaved() : null;
   const { Database } = await initSqlJs({ locateFile: () => sqliteUrl });
 
   const phone = new Phone({
@@ -39,7 +40,7 @@ export async function bootWorkbench() {
     lichessUrl: query.get("lichess") ?? undefined,
   });
   if (!saved && query.get("start") === "locked") await startLocked(phone);
-  if (!databaseUrl) saveOnChange(phone);
+  if (saves) saveOnChange(phone);
   phone.startProcess();
 
   if (query.has("fontScale")) applyFontScale(Number(query.get("fontScale")));

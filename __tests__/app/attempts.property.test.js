@@ -125,6 +125,7 @@ test("each attempt ends exactly once, and no grant exists without its own solve"
         phone.column(`select id from ${table} order by id`);
       expect(ids("endings")).toEqual(ids("attempts"));
       expect(ids("unearned")).toEqual([]);
+      phone.expectTalliesToAgree();
       seen.push(
         ...phone.results(),
         ...phone.column("select kind from unlockGrants"),

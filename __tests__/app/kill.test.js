@@ -43,6 +43,7 @@ test("a kill at any write or bridge call loses and doubles nothing", async () =>
     expect(phone.state.plan.apps).toMatchObject([
       { blocked: granted ? "from" : "always" },
     ]);
+    phone.expectTalliesToAgree();
 
     // Trying again ends in the app, after one solve and one grant in all.
     await phone.unlock("break");

@@ -114,15 +114,18 @@ export class TestPhone extends Phone {
     await this.confirm(kind);
   }
 
-  rows(query) {
-    const [{ columns, values } = { values: [] }] = this.sqlite.exec(query);
-    return values.map((row) =>
-      Object.fromEntries(columns.map((name, index) => [name, row[index]])),
-    );
-  }
-
   column(query) {
     return this.rows(query).flatMap(Object.values);
+  }
+
+  expectTalliesToAgree() {
+    expect(
+      this.rows("select * from tallies where total order by name"),
+    ).toEqual(
+      this
+        .rows(`select result as name, count(*) as total from attempts group by 1
+        union select kind, count(*) from unlockGrants group by 1 order by 1`),
+    );
   }
 
   results() {

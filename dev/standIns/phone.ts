@@ -54,6 +54,15 @@ export class Phone {
     return coveredApp(this.state, this.now());
   }
 
+  /** Looks into the app's database, from a test or the browser's console. */
+  rows(query: string) {
+    const statement = this.sqlite.prepare(query);
+    const rows = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    statement.free();
+    return rows;
+  }
+
   update(change: Partial<PhoneState>): void {
     const wasInFront = this.state.front === ROOKGATE;
     this.state = { ...this.state, ...change };

@@ -71,4 +71,22 @@ export class Player {
     }
     await expect(this.page.getByTestId("move-detail")).toContainText("Solved");
   }
+
+  rows<Row>(query: string): Promise<Row[]> {
+    return this.page.evaluate(`window.phone.rows(${JSON.stringify(query)})`);
+  }
+
+  async shownPuzzle() {
+    await this.expectHint("Your move");
+    const [row] = await this.rows<{ fen: string; solution: string }>(
+      `select fen, solution from attempts join puzzles on puzzleId = puzzles.id
+       where result = 'inProgress'`,
+    );
+    if (!row) throw new Error("No attempt is open");
+    return { fen: row.fen, solution: JSON.parse(row.solution) as string[] };
+  }
+
+  async solveShown(): Promise<void> {
+    await this.solve((await this.shownPuzzle()).solution);
+  }
 }

@@ -157,7 +157,7 @@ test("the board still draws and plays after 30 puzzles in a row", async ({
     await user.solveShown();
     await user.press("puzzle-next");
   }
-  const from = (await user.shownSolution())[0].slice(0, 2);
+  const from = (await user.shownPuzzle()).solution[0].slice(0, 2);
   await user.tap(from);
   await expect.poll(async () => (await user.photo()).tint(from)).toBe("green");
   expect((await user.photo()).piece(from)).not.toBeNull();

@@ -127,6 +127,15 @@ test("a request from a stale plan republishes and launches, with no puzzle", asy
   expect([phone.get(planStaleAtom), phone.results()]).toEqual([false, []]);
 });
 
+test("another choice after a failed publish changes the one grant", async () => {
+  phone.update({ broken: ["publish"] });
+  await phone.unlock("break");
+  phone.update({ broken: [] });
+  await phone.confirm("indefinite");
+  expect(phone.column("select kind from unlockGrants")).toEqual(["indefinite"]);
+  phone.expectTalliesToAgree();
+});
+
 test("a slow publish is never overtaken by a later one", async () => {
   const delays = [300, 10];
   phone.process.services.lock.publishPlan = async (plan) => {
