@@ -81,26 +81,41 @@ test("a move slides for about 200 ms while its capture fades", async ({
   user,
 }) => {
   await meetFrozen(user, DRILLS.plain);
-  await user.tapMove("c4f7");
-  await user.expectSquares("f7, white bishop");
-  const midway = await photoAfter(user, 125);
-  expect([midway.piece("c4"), midway.piece("f7")]).toEqual([null, null]);
-  const path = [-0.5, 0, 0.5, 1, 1.5].map((step) =>
-    midway.piece("d5", step, -step),
-  );
-  expect(path).toContain("white");
-  const [fadingPawn] = midway.pixel("f7", 0, 0.25);
-  expect(fadingPawn).toBeGreaterThan(15);
-  expect(fadingPawn).toBeLessThan(midway.pixel("f7", -0.4, -0.4)[0] - 15);
-  expect((await photoAfter(user, 150)).piece("f7")).toBe("white");
+  await user.tapMove("f3e5");
+  await user.expectSquares("e5, white knight");
+  const frames = [];
+  while (frames.length < 8) frames.push(await photoAfter(user, 32));
+
+  const isUnderway = (photo) =>
+    [0.3, 0.5, 0.7].some(
+      (part) => photo.piece("f3", -part, -2 * part) === "white",
+    );
+  const isFading = (photo) => Math.abs(photo.pixel("e5", 0, -0.1)[0] - 65) < 50;
+  expect([frames[0].piece("f3"), frames[0].piece("e5")]).toEqual([
+    "white",
+    "black",
+  ]);
+  expect([frames.some(isUnderway), frames.some(isFading)]).toEqual([
+    true,
+    true,
+  ]);
+  expect(
+    [frames[0], frames[7]].some(
+      (photo) => isUnderway(photo) || isFading(photo),
+    ),
+  ).toBe(false);
+  expect([frames[7].piece("f3"), frames[7].piece("e5")]).toEqual([
+    null,
+    "white",
+  ]);
 });
 
 test("with reduced motion a move does not slide", async ({ page, user }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await meetFrozen(user, DRILLS.plain);
-  await user.tapMove("c4f7");
-  await user.expectSquares("f7, white bishop");
-  expect((await photoAfter(user, 70)).piece("f7")).toBe("white");
+  await user.tapMove("f3e5");
+  await user.expectSquares("e5, white knight");
+  expect((await photoAfter(user, 70)).piece("e5")).toBe("white");
 });
 
 test("castling moves the rook too, for both sides, 400 ms apart", async ({

@@ -83,6 +83,18 @@ for (const way of ["tapMove", "dragMove"]) {
   }
 }
 
+test("with the king selected, lifting its rook and putting it back does not castle", async ({
+  user,
+}) => {
+  await user.meet(DRILLS.oneMove);
+  await user.tap("e1");
+  await expect.poll(async () => (await user.photo()).hue("g1")).toBe("green");
+  await user.pointer.down(await user.spot("h1", 0, 0.3));
+  await user.pointer.move(await user.spot("h1", 0, -0.3));
+  await user.pointer.up();
+  await expectNothingHappened(user);
+});
+
 test("a rook's e1-h1 is not taken for castling", async ({ user }) => {
   await user.meet(DRILLS.rookSlide);
   await user.dragMove("e1h1");

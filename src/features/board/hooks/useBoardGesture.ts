@@ -22,7 +22,9 @@ interface Touch {
   start: Point;
   /** The piece that this touch may drag. */
   piece: Piece | undefined;
-  leftSquare: boolean;
+  /** Tapping this piece would castle, so pulling at it must never be a tap. */
+  isDestination: boolean;
+  dragged: boolean;
 }
 
 /** Follows one finger on the UI thread. React hears of its start and end only. */
@@ -48,8 +50,12 @@ export function useBoardGesture(
       if (!current) return;
       const { square, piece } = current;
       const travel = distance(current.start, finger);
-      if (travel > SMEAR_DISTANCE && squareAt(finger, orientation) !== square) {
-        touch.set({ ...current, leftSquare: true });
+      const leftSquare = squareAt(finger, orientation) !== square;
+      if (
+        travel > SMEAR_DISTANCE &&
+        (leftSquare || (piece && current.isDestination))
+      ) {
+        touch.set({ ...current, dragged: true });
       }
       if (piece && (travel > LIFT_DISTANCE || held.get()?.lifted)) {
         held.set({ piece, square, finger, lifted: true });
@@ -82,7 +88,8 @@ export function useBoardGesture(
         }
         const under = scene.get().position[square];
         const piece = movable && under?.startsWith(movable) ? under : undefined;
-        touch.set({ square, start, piece, leftSquare: false });
+        const isDestination = scene.get().marked.destination.includes(square);
+        touch.set({ square, start, piece, isDestination, dragged: false });
         scheduleOnRN(press, square);
       })
       .onTouchesMove((event) => {
@@ -94,7 +101,7 @@ export function useBoardGesture(
         const finger = fingerOf(event);
         follow(finger);
         const ended = touch.get();
-        if (ended?.leftSquare) {
+        if (ended?.dragged) {
           letGo(squareAt(finger, orientation));
         } else if (ended) {
           touch.set(null);

@@ -13,7 +13,7 @@ import type { Color, Position } from "../../../models/Chess";
 import type { Scene } from "../drawing/frame";
 import type { HeldPiece, Release } from "../logic/boardTypes";
 import type { MarkedSquares } from "../logic/squareStates";
-import { planTransition } from "../logic/transition";
+import { isSamePosition, planTransition } from "../logic/transition";
 
 const SLIDE_MS = 200;
 const SHAKE_MS = 320;
@@ -59,7 +59,7 @@ export function useBoardMotion(state: BoardState): BoardMotion {
     const released = state.release !== last?.release;
     const refused = state.refusals > (last?.refusals ?? 0);
     const sprites =
-      isNew || released || position !== last.position
+      isNew || released || !isSamePosition(position, last.position)
         ? planTransition(
             isNew ? state.setup : last.position,
             position,

@@ -5,11 +5,16 @@ import {
   type Position,
   roleOf,
   type Square,
+  SQUARES,
 } from "../../../models/Chess";
 import type { Release, Sprite } from "./boardTypes";
 import { centerOf, distance } from "./geometry";
 
 type Placed = [Square, Piece];
+
+export function isSamePosition(a: Position, b: Position): boolean {
+  return SQUARES.every((square) => a[square] === b[square]);
+}
 
 function isPromotionPair(a: Piece, b: Piece): boolean {
   return colorOf(a) === colorOf(b) && [a, b].some((p) => roleOf(p) === "p");
