@@ -6,7 +6,7 @@ import {
   leavePuzzle,
   openExtraPuzzle,
   openPuzzleAfter,
-  sendToAttempt,
+  playOnAttempt,
 } from "../../src/features/puzzle/services/sitting";
 import { confirmUnlock } from "../../src/features/unlock/services/confirmUnlock";
 import {
@@ -43,10 +43,10 @@ const anyStep = fc.oneof(
     2,
     "promote",
     (phone, promotion) =>
-      phone.run(sendToAttempt, { type: "promote", promotion }),
+      phone.run(playOnAttempt, { type: "promote", promotion }),
     oneOf("qn"),
   ),
-  step(1, "dismiss", (phone) => phone.run(sendToAttempt, { type: "takeBack" })),
+  step(1, "dismiss", (phone) => phone.run(playOnAttempt, { type: "takeBack" })),
   step(
     8,
     "timers",

@@ -21,6 +21,19 @@ test("a full database refuses the change whole, and Retry makes it", async () =>
   expect(phone.state.plan.apps).toHaveLength(2);
 });
 
+test("after the user has been away, a failed move is saved but a failed tap is dropped", async () => {
+  const phone = await TestPhone.start({ source: repeat() });
+  await phone.ask();
+  phone.update({ broken: ["storage"] });
+  await phone.move("b1c3");
+  await phone.run(setAppLocked, BROWSER, false);
+  phone.update({ broken: [] });
+  await phone.ask();
+  expect(phone.get(faultsAtom)).toEqual([]);
+  expect(phone.column("select movesCorrect from attempts")).toEqual([1]);
+  expect(phone.state.plan.apps).toMatchObject([{ blocked: "always" }]);
+});
+
 test("a file that will not open leaves the published plan alone", async () => {
   const plan = { version: 1, apps: [{ ...BROWSER, blocked: "always" }] };
   const garbage = new Uint8Array(4096).fill(7);

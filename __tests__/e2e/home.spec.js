@@ -64,13 +64,17 @@ test("the countdown redraws only its own text, and only while visible", async ({
     .poll(() => page.evaluate(() => [...window.redrawn]))
     .toEqual(["time-left"]);
 
-  for (const away of [["tab-settings"], ["tab-home", "phone-home"]]) {
-    await user.press(...away);
-    await page.clock.runFor(2000);
+  const commitsIn3Seconds = async () => {
     const before = await commits();
     await page.clock.runFor(3000);
-    expect(await commits()).toBe(before);
-  }
+    return (await commits()) - before;
+  };
+  await user.press("tab-settings");
+  await expect.poll(commitsIn3Seconds).toBe(0);
+  await user.press("tab-home");
+  expect(await commitsIn3Seconds()).toBeGreaterThan(1);
+  await user.press("phone-home");
+  await expect.poll(commitsIn3Seconds).toBe(0);
 });
 
 test("today's count starts over at midnight", async ({ page, user }) => {

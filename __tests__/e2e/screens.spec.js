@@ -26,6 +26,9 @@ function overlap(a, b) {
 
 for (const colorScheme of ["light", "dark"]) {
   for (const [screen, viewport] of Object.entries(SCREENS)) {
+    // The theme moves nothing, so two sizes are enough for the dark one.
+    if (colorScheme === "dark" && !["small", "large"].includes(screen))
+      continue;
     test.describe(`${screen}, ${colorScheme}`, () => {
       test.use({ viewport, colorScheme, largeText: screen === "large-text" });
 

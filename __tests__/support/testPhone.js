@@ -12,7 +12,7 @@ import {
   sittingAtom,
 } from "../../src/features/puzzle/atoms/puzzleAtoms";
 import { parseUci } from "../../src/features/puzzle/logic/notation";
-import { sendToAttempt } from "../../src/features/puzzle/services/sitting";
+import { playOnAttempt } from "../../src/features/puzzle/services/sitting";
 import { confirmUnlock } from "../../src/features/unlock/services/confirmUnlock";
 
 export const [BROWSER, VIDEO, CHAT] = MADE_UP_APPS;
@@ -92,7 +92,7 @@ export class TestPhone extends Phone {
   }
 
   move(uci) {
-    return this.run(sendToAttempt, { type: "move", move: parseUci(uci) });
+    return this.run(playOnAttempt, { type: "move", move: parseUci(uci) });
   }
 
   /** Needs fake timers. */

@@ -11,6 +11,7 @@ const TIGHT_PLACES = [
   "promotion-sheet",
   "unlock-foot",
   "screen-title",
+  "state-title",
 ]
   .map((testId) => `[data-testid=${testId}]`)
   .concat("[role=tablist]")

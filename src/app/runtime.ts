@@ -6,10 +6,9 @@ import {
   servicesAtom,
 } from "../atoms/deviceAtoms";
 import type { Store } from "../atoms/store";
-import { storageAtom, writeCountAtom, writeStored } from "../atoms/storedAtoms";
-import { retryFaults, runGuarded } from "../atoms/troubleAtoms";
+import { storageAtom, writeCountAtom } from "../atoms/storedAtoms";
+import { retryLastingFaults, runGuarded } from "../atoms/troubleAtoms";
 import type { Services } from "../core/platform/types";
-import { abandonOpenAttempts } from "../core/storage/attempts";
 import { openStorage } from "../core/storage/database";
 import { refreshInstalledApps } from "../features/apps/services/appListing";
 import { recheckPermissions } from "../features/onboarding/services/permissions";
@@ -19,6 +18,8 @@ import {
 } from "../features/puzzle/atoms/puzzleAtoms";
 import { refillCache } from "../features/puzzle/services/puzzleSupply";
 import {
+  abandonInterrupted,
+  closeIdleSitting,
   closeSitting,
   openPuzzleAfter,
   sendToAttempt,
@@ -28,6 +29,8 @@ import {
   answerUnlockRequest,
   withdrawLapsedChoice,
 } from "../features/unlock/services/unlockRequests";
+
+const LONG_ABSENCE_MS = 5 * 60_000;
 
 /** The whole app without its screens. */
 export interface Runtime {
@@ -44,16 +47,22 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   store.set(servicesAtom, services);
   store.set(storageAtom, storage);
   store.set(foregroundAtom, services.device.isForeground());
-  await runGuarded(store, () => writeStored(store, abandonOpenAttempts));
 
+  let leftAt = services.clock.now();
   const subscriptions = [
     services.lock.onRequest(
       () => void runGuarded(store, () => answerRequest(store)),
     ),
     services.device.onForegroundChange((foreground) => {
       store.set(foregroundAtom, foreground);
-      if (foreground) void catchUp(store);
-      else sendToAttempt(store, { type: "takeBack" });
+      if (foreground) {
+        if (services.clock.now() - leftAt > LONG_ABSENCE_MS)
+          closeIdleSitting(store);
+        void catchUp(store);
+      } else {
+        leftAt = services.clock.now();
+        sendToAttempt(store, { type: "takeBack" });
+      }
     }),
     store.sub(
       arrivalCountAtom,
@@ -76,7 +85,8 @@ async function catchUp(store: Store): Promise<void> {
   const run = (step: (store: Store) => unknown) =>
     runGuarded(store, () => step(store));
 
-  retryFaults(store);
+  retryLastingFaults(store);
+  void run(abandonInterrupted);
   void run(recheckPermissions);
   await run(answerRequest);
   void run(withdrawLapsedChoice);

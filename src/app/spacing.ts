@@ -12,7 +12,7 @@ export const corner = { card: 8, sheet: 16 } as const;
 
 export const TOUCH_TARGET = 48;
 
-/** The most that text grows in bars, which must leave room for the content. */
+/** The most that text grows in bars and titles, to leave room for the rest. */
 export const TIGHT_FONT_SCALE = 1.3;
 
 /** Keeps lines readable on a tablet. */

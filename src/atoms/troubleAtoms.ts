@@ -5,6 +5,8 @@ import type { Store } from "./store";
 interface Fault {
   error: unknown;
   action: () => unknown;
+  /** Still wanted after the user has been away, as a move that was played is. */
+  lasting: boolean;
 }
 
 /** Actions that threw, oldest first. The recovery screen shows while any wait. */
@@ -20,16 +22,23 @@ export const planStaleAtom = atom(false);
 export async function runGuarded(
   store: Store,
   action: () => unknown,
+  { lasting } = { lasting: false },
 ): Promise<void> {
   try {
     await action();
   } catch (error) {
-    store.set(faultsAtom, (faults) => [...faults, { error, action }]);
+    store.set(faultsAtom, (faults) => [...faults, { error, action, lasting }]);
   }
 }
 
 export function retryFaults(store: Store): void {
   const faults = store.get(faultsAtom);
   store.set(faultsAtom, []);
-  for (const { action } of faults) void runGuarded(store, action);
+  for (const fault of faults) void runGuarded(store, fault.action, fault);
+}
+
+/** A tap that failed days ago must not take effect by surprise. */
+export function retryLastingFaults(store: Store): void {
+  store.set(faultsAtom, (faults) => faults.filter(({ lasting }) => lasting));
+  retryFaults(store);
 }

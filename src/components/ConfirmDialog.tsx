@@ -1,9 +1,14 @@
+import { atom, useSetAtom } from "jotai";
+import { useEffect } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { useBackPress } from "../hooks/useBackPress";
 import { ActionButton } from "./ActionButton";
 import { QuietText } from "./QuietText";
+
+/** On Android, Paper does not hide what is behind a dialog from TalkBack. */
+export const dialogOpenAtom = atom(false);
 
 interface ConfirmDialogProps {
   title: string;
@@ -16,7 +21,12 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { onClose, onConfirm } = props;
+  const setOpen = useSetAtom(dialogOpenAtom);
   useBackPress(onClose);
+  useEffect(() => {
+    setOpen(true);
+    return () => setOpen(false);
+  }, [setOpen]);
 
   return (
     <Portal>

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
 
-import { spacing } from "../app/spacing";
+import { spacing, TIGHT_FONT_SCALE } from "../app/spacing";
 import { Glyph } from "./Glyph";
 import { QuietText } from "./QuietText";
 
@@ -21,13 +21,19 @@ export function StateMessage({
   children,
 }: StateMessageProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
       {icon ? (
         <Glyph name={icon} size={40} />
       ) : (
         <ActivityIndicator size={40} accessibilityLabel={title} />
       )}
-      <Text variant="titleLarge" aria-live="polite" style={styles.text}>
+      <Text
+        variant="titleLarge"
+        accessibilityLiveRegion="polite"
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        testID="state-title"
+        style={styles.text}
+      >
         {title}
       </Text>
       {detail !== undefined && (

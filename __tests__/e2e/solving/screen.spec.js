@@ -69,6 +69,25 @@ test("back asks before giving up, and giving up leads to the launcher", async ({
   await user.expectResults("abandoned");
 });
 
+test("a double tap on a promotion does not reach Give up beneath it", async ({
+  page,
+  user,
+}) => {
+  await page.clock.install();
+  await user.meet(DRILLS.promotion);
+  const { x, y, width } = await user.see("puzzle-leave").boundingBox();
+  await user.tapMove("g2h1");
+  await expect(user.see("promote-q")).toBeVisible();
+  await user.freezeTime();
+  for (let tap = 0; tap < 2; tap++) {
+    await user.pointer.down({ x: x + width / 2, y: y + 10 });
+    await user.pointer.up();
+    await page.clock.runFor(150);
+  }
+  await expect(user.see("move-detail")).toContainText("You played gxh1=Q");
+  await expect(user.see("launcher")).toBeHidden();
+});
+
 test("a busy provider counts down, then the puzzle comes by itself", async ({
   user,
   provider,

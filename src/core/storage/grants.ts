@@ -39,8 +39,9 @@ export function claimSolve(
   packageName: string,
   puzzleId: string,
   terms: GrantTerms,
-): void {
-  if (findUnclaimedSolve(db, packageName)?.puzzleId !== puzzleId) {
+): UnclaimedSolve {
+  const solve = findUnclaimedSolve(db, packageName);
+  if (solve?.puzzleId !== puzzleId) {
     throw new Error(`Puzzle ${puzzleId} earned no unlock of ${packageName}`);
   }
   discardUnclaimedSolve(db, packageName);
@@ -49,23 +50,19 @@ export function claimSolve(
     .values({ packageName, puzzleId, ...terms })
     .run();
   addToTally(db, terms.kind);
+  return solve;
 }
 
-/** Starts over a grant that was saved but never came into force. */
-export function restartGrant(
-  db: Database,
-  puzzleId: string,
-  terms: GrantTerms,
-): void {
-  const isThisGrant = eq(unlockGrants.puzzleId, puzzleId);
-  const earlier = db.select().from(unlockGrants).where(isThisGrant).get();
-  if (!earlier) throw new Error(`Puzzle ${puzzleId} has no grant`);
-  db.update(unlockGrants)
-    .set({ ...terms, revokedAt: null })
-    .where(isThisGrant)
-    .run();
-  addToTally(db, earlier.kind, -1);
-  addToTally(db, terms.kind);
+/** Undoes a claim whose grant never came into force. */
+export function refundSolve(db: Database, solve: UnclaimedSolve): void {
+  const [grant] = db
+    .delete(unlockGrants)
+    .where(eq(unlockGrants.puzzleId, solve.puzzleId))
+    .returning()
+    .all();
+  if (!grant) return;
+  addToTally(db, grant.kind, -1);
+  db.insert(unclaimedSolves).values(solve).run();
 }
 
 export function revokeGrant(

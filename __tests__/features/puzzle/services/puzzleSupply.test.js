@@ -5,6 +5,7 @@ import {
   sendPuzzles,
   startProvider,
 } from "../../../../scripts/driver/provider";
+import { startRuntime } from "../../../../src/app/runtime";
 import { cachedCountAtom } from "../../../../src/atoms/storedAtoms";
 import { faultsAtom } from "../../../../src/atoms/troubleAtoms";
 import { createLichessClient } from "../../../../src/core/lichess/client";
@@ -194,6 +195,28 @@ test("a refused batch falls back to single puzzles", async () => {
     "batch normal 10",
     ...Array(10).fill("next normal 1"),
   ]);
+});
+
+test("a waiting screen gets a puzzle that an earlier activity fetched", async () => {
+  const phone = await TestPhone.create({ lichessUrl: provider.url });
+  phone.startProcess();
+  const { services } = phone.process;
+  const firstAsk = new Promise(
+    (resolve) => (provider.answer = (...request) => resolve(request)),
+  );
+  (await startRuntime(services)).stop();
+  phone.sendRequest({ kind: "unlock", packageName: "example.browser" });
+  phone.runtime = await startRuntime(services);
+
+  const request = await firstAsk;
+  provider.answer = async (response) => {
+    while (phone.column("select id from puzzles").length < 10)
+      await new Promise(setImmediate);
+    response.destroy();
+  };
+  provider.serve(...request);
+  await phone.settle();
+  expect(phone.results()).toEqual(["inProgress"]);
 });
 
 test("an empty level never borrows from another", async () => {

@@ -127,14 +127,51 @@ test("a request from a stale plan republishes and launches, with no puzzle", asy
   expect([phone.get(planStaleAtom), phone.results()]).toEqual([false, []]);
 });
 
-test("another choice after a failed publish changes the one grant", async () => {
+test("a failed publish gives the solve back, through a kill too", async () => {
   phone.update({ broken: ["publish"] });
   await phone.unlock("break");
+  expect(phone.rows("select * from unlockGrants")).toEqual([]);
+  await phone.restart();
   phone.update({ broken: [] });
+  await phone.ask();
   await phone.confirm("indefinite");
   expect(phone.column("select kind from unlockGrants")).toEqual(["indefinite"]);
   phone.expectTalliesToAgree();
 });
+
+test("a solve that was seen to lapse stays lapsed when the clock goes back", async () => {
+  await phone.ask();
+  await phone.solve();
+  phone.advanceClock(60 * MINUTE);
+  await phone.ask();
+  await phone.restart();
+  phone.advanceClock(-60 * MINUTE);
+  await phone.ask();
+  expect(phone.results()).toEqual(["solved", "abandoned", "inProgress"]);
+});
+
+test("uninstalling an app ends the attempt to unlock it", async () => {
+  await phone.ask();
+  phone.uninstall(BROWSER.packageName);
+  await phone.run(refreshInstalledApps);
+  expect([phone.attempt, phone.results()]).toEqual([undefined, ["abandoned"]]);
+});
+
+test.each([
+  [1, "failed"],
+  [6, undefined],
+])(
+  "after %i minutes away, a failed puzzle's screen is %s",
+  async (minutes, phase) => {
+    await phone.ask();
+    await phone.move("a2a3");
+    phone.goHome();
+    phone.advanceClock(minutes * MINUTE);
+    phone.open("app.rookgate");
+    await phone.settle();
+    expect(phone.attempt?.phase.name).toBe(phase);
+  },
+);
 
 test("a slow publish is never overtaken by a later one", async () => {
   const delays = [300, 10];

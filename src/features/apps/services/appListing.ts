@@ -7,6 +7,8 @@ import {
 } from "../../../atoms/deviceAtoms";
 import type { Store } from "../../../atoms/store";
 import { matchInstalledApps } from "../../../core/storage/lockedApps";
+import { sittingAtom } from "../../puzzle/atoms/puzzleAtoms";
+import { closeSitting } from "../../puzzle/services/sitting";
 import { changeLocks } from "../../unlock/services/lockChanges";
 
 const listingAtom = atom(false);
@@ -26,5 +28,8 @@ export async function refreshInstalledApps(store: Store): Promise<void> {
     return;
   }
   store.set(installedAppsAtom, apps);
+  const wanted = store.get(sittingAtom)?.app?.packageName;
+  if (wanted && !apps.some((app) => app.packageName === wanted))
+    closeSitting(store);
   await changeLocks(store, (db, now) => matchInstalledApps(db, apps, now));
 }

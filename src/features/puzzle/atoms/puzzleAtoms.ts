@@ -27,5 +27,5 @@ export const waitReasonAtom = atom((get) =>
   get(refillingAtom) ? "loading" : (get(refillProblemAtom) ?? "loading"),
 );
 
-/** Counts stored puzzles, so that a waiting screen gets the first at once. */
+/** Goes up when a puzzle may have arrived, so a waiting screen gets it at once. */
 export const arrivalCountAtom = atom(0);

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { TapShield } from "../../../components/TapShield";
 import { useAction } from "../../../hooks/useAction";
 import { useBackPress } from "../../../hooks/useBackPress";
 import type { Puzzle } from "../../../models/Puzzle";
@@ -17,19 +19,24 @@ export function GiveUpPrompt({ app, attempt }: Sitting) {
   const atStake = attempt && !hasEnded(attempt) ? attempt.puzzle : null;
   useBackPress(() => (atStake ? setAskedAbout(atStake) : leave()));
 
-  if (askedAbout !== atStake) return null;
+  const asking = askedAbout === atStake;
   return (
-    <ConfirmDialog
-      title={t("puzzle.giveUpPrompt.title")}
-      detail={
-        app
-          ? t("puzzle.giveUpPrompt.unlock", { app: app.label })
-          : t("puzzle.giveUpPrompt.extra")
-      }
-      cancelLabel={t("puzzle.giveUpPrompt.stay")}
-      confirmLabel={t("puzzle.giveUp")}
-      onClose={() => setAskedAbout(undefined)}
-      onConfirm={leave}
-    />
+    <>
+      {asking && (
+        <ConfirmDialog
+          title={t("puzzle.giveUpPrompt.title")}
+          detail={
+            app
+              ? t("puzzle.giveUpPrompt.unlock", { app: app.label })
+              : t("puzzle.giveUpPrompt.extra")
+          }
+          cancelLabel={t("puzzle.giveUpPrompt.stay")}
+          confirmLabel={t("puzzle.giveUp")}
+          onClose={() => setAskedAbout(undefined)}
+          onConfirm={leave}
+        />
+      )}
+      <TapShield armed={asking} area={StyleSheet.absoluteFill} />
+    </>
   );
 }

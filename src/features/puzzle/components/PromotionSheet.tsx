@@ -8,7 +8,7 @@ import { BottomSheet, type SheetFrame } from "../../../components/BottomSheet";
 import { useAction } from "../../../hooks/useAction";
 import { type Color, PROMOTIONS } from "../../../models/Chess";
 import { PieceImage } from "../../board/components/PieceImage";
-import { sendToAttempt } from "../services/sitting";
+import { playOnAttempt } from "../services/sitting";
 
 interface PromotionSheetProps {
   color: Color;
@@ -18,7 +18,7 @@ interface PromotionSheetProps {
 export function PromotionSheet({ color, frame }: PromotionSheetProps) {
   const { t } = useTranslation();
   const { board } = useAppTheme();
-  const send = useAction(sendToAttempt);
+  const send = useAction(playOnAttempt);
 
   return (
     <BottomSheet

@@ -7,7 +7,7 @@ import { type Attempt, latestPly } from "../logic/attemptMachine";
 import { type BoardView, type Review, viewAttempt } from "../logic/boardView";
 import { readPosition, sideToMove } from "../logic/notation";
 import { listDestinations } from "../logic/rules";
-import { sendToAttempt } from "../services/sitting";
+import { playOnAttempt } from "../services/sitting";
 
 const BARE_BOARD: BoardView = { position: {}, marks: {} };
 
@@ -24,7 +24,7 @@ function rememberDestinations(fen: string) {
 }
 
 export function PuzzleBoard({ size, attempt, review }: PuzzleBoardProps) {
-  const send = useAction(sendToAttempt);
+  const send = useAction(playOnAttempt);
   const puzzle = attempt?.puzzle;
   const phase = attempt?.phase.name;
   const solver = puzzle ? sideToMove(puzzle.fen) : "w";

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TIGHT_FONT_SCALE } from "../../../app/spacing";
+import { TapShield } from "../../../components/TapShield";
 import { unlockChoiceAtom } from "../../unlock/atoms/choiceAtoms";
 import { UnlockSheet } from "../../unlock/components/UnlockSheet";
 import { type Sitting, sittingAtom } from "../atoms/puzzleAtoms";
@@ -107,6 +108,7 @@ function PuzzleTable({ sitting, area }: PuzzleTableProps) {
           frame={sheetFrame}
         />
       )}
+      <TapShield armed={promoting || choice?.raised === false} area={panel} />
     </>
   );
 }

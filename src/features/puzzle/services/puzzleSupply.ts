@@ -36,6 +36,8 @@ export async function refillCache(store: Store): Promise<void> {
       difficulty = currentDifficulty(store);
       store.set(refillProblemAtom, await fillLevel(store, difficulty));
     } while (difficulty !== currentDifficulty(store));
+    // The refill of an activity that has since been destroyed may have stored them.
+    store.set(arrivalCountAtom, (count) => count + 1);
   } finally {
     store.set(refillingAtom, false);
   }

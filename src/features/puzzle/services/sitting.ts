@@ -3,7 +3,11 @@ import type { Store } from "../../../atoms/store";
 import { writeStored } from "../../../atoms/storedAtoms";
 import { runGuarded } from "../../../atoms/troubleAtoms";
 import type { Haptic } from "../../../core/platform/types";
-import { openAttempt, saveProgress } from "../../../core/storage/attempts";
+import {
+  abandonOpenAttempts,
+  openAttempt,
+  saveProgress,
+} from "../../../core/storage/attempts";
 import { findOldestCachedPuzzle } from "../../../core/storage/puzzles";
 import { readSettings } from "../../../core/storage/settings";
 import type { NamedApp } from "../../../models/App";
@@ -49,6 +53,17 @@ export function closeSitting(store: Store): void {
   store.set(sittingAtom, null);
 }
 
+/** Closes a screen with nothing at stake: no puzzle, or a failed one. */
+export function closeIdleSitting(store: Store): void {
+  const attempt = store.get(sittingAtom)?.attempt;
+  if (!attempt || attempt.phase.name === "failed") closeSitting(store);
+}
+
+/** With no puzzle on the screen, an open attempt is left over from a kill. */
+export function abandonInterrupted(store: Store): void {
+  if (!store.get(sittingAtom)?.attempt) writeStored(store, abandonOpenAttempts);
+}
+
 /** To the launcher in unlock context, and to Home in extra context. */
 export async function leavePuzzle(store: Store): Promise<void> {
   const app = store.get(sittingAtom)?.app;
@@ -81,14 +96,26 @@ export function sendToAttempt(store: Store, event: AttemptEvent): void {
   store.set(sittingAtom, { ...sitting, attempt: after });
 }
 
-function scheduleReply(store: Store, { line }: Attempt): void {
-  const reply = () => {
+/** For a move. One that cannot be saved is kept until it can. */
+export function playOnAttempt(store: Store, event: AttemptEvent): void {
+  playOnLine(store, store.get(sittingAtom)?.attempt?.line, event);
+}
+
+function playOnLine(
+  store: Store,
+  line: Attempt["line"] | undefined,
+  event: AttemptEvent,
+): void {
+  const play = () => {
     // Any other puzzle, or later position, has another line.
-    if (store.get(sittingAtom)?.attempt?.line === line) {
-      sendToAttempt(store, { type: "reply" });
-    }
+    if (store.get(sittingAtom)?.attempt?.line === line)
+      sendToAttempt(store, event);
   };
-  setTimeout(() => void runGuarded(store, reply), REPLY_DELAY_MS);
+  void runGuarded(store, play, { lasting: true });
+}
+
+function scheduleReply(store: Store, { line }: Attempt): void {
+  setTimeout(() => playOnLine(store, line, { type: "reply" }), REPLY_DELAY_MS);
 }
 
 function takePuzzle(store: Store, app: NamedApp | null): Attempt | null {

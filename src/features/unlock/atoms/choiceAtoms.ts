@@ -7,8 +7,6 @@ import type { Attempt } from "../../puzzle/logic/attemptMachine";
 interface ChoiceProgress {
   raised: boolean;
   status: "open" | "working" | "saveFailed" | "publishFailed";
-  /** The grant is committed, although it may not be in force yet. */
-  granted: boolean;
 }
 
 export interface UnlockChoice extends ChoiceProgress {
@@ -26,7 +24,7 @@ export const unlockChoiceAtom = atom(
     const touched = get(touchedChoiceAtom);
     return touched?.attempt === attempt
       ? touched
-      : { app, attempt, raised: true, status: "open", granted: false };
+      : { app, attempt, raised: true, status: "open" };
   },
   (get, set, change: Partial<ChoiceProgress>) => {
     const choice = get(unlockChoiceAtom);

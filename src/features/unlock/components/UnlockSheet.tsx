@@ -66,7 +66,7 @@ export function UnlockSheet({ choice, frame }: UnlockSheetProps) {
           <Text
             variant="labelLarge"
             role="alert"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             style={[styles.error, { color: colors.error }]}
             testID="unlock-error"
           >

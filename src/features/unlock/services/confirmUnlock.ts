@@ -1,8 +1,9 @@
 import type { Store } from "../../../atoms/store";
 import { writeStored } from "../../../atoms/storedAtoms";
-import { claimSolve, restartGrant } from "../../../core/storage/grants";
+import { runGuarded } from "../../../atoms/troubleAtoms";
+import { claimSolve, refundSolve } from "../../../core/storage/grants";
 import { readSettings } from "../../../core/storage/settings";
-import type { GrantKind } from "../../../models/UnlockGrant";
+import type { GrantKind, UnclaimedSolve } from "../../../models/UnlockGrant";
 import { openPuzzle } from "../../puzzle/services/sitting";
 import { type UnlockChoice, unlockChoiceAtom } from "../atoms/choiceAtoms";
 import { grantTerms } from "../logic/grantRules";
@@ -22,32 +23,37 @@ export async function confirmUnlock(
   const choice = store.get(unlockChoiceAtom);
   if (!choice || choice.status === "working") return;
 
+  let solve: UnclaimedSolve;
   try {
-    saveGrant(store, choice, kind);
+    solve = saveGrant(store, choice, kind);
   } catch {
     store.set(unlockChoiceAtom, { status: "saveFailed", raised: true });
     return;
   }
-  store.set(unlockChoiceAtom, { status: "working", granted: true });
+  store.set(unlockChoiceAtom, { status: "working" });
 
   const published = await publishPlan(store);
-  const movedOn = store.get(unlockChoiceAtom)?.attempt !== choice.attempt;
-  if (movedOn) return;
-  if (!published) {
+  // Guarded on its own, so that Retry does not claim the solve a second time.
+  await runGuarded(store, () => {
+    const movedOn = store.get(unlockChoiceAtom)?.attempt !== choice.attempt;
+    if (movedOn) return;
+    if (published) {
+      return keepSolving
+        ? openPuzzle(store, null)
+        : launchApp(store, choice.app);
+    }
+    writeStored(store, (db) => refundSolve(db, solve));
     store.set(unlockChoiceAtom, { status: "publishFailed", raised: true });
-    return;
-  }
-
-  store.set(unlockChoiceAtom, { status: "open" });
-  if (keepSolving) openPuzzle(store, null);
-  else await launchApp(store, choice.app);
+  });
 }
 
-function saveGrant(store: Store, choice: UnlockChoice, kind: GrantKind): void {
-  const puzzleId = choice.attempt.puzzle.id;
-  writeStored(store, (db, now) => {
+function saveGrant(
+  store: Store,
+  { app, attempt }: UnlockChoice,
+  kind: GrantKind,
+) {
+  return writeStored(store, (db, now) => {
     const terms = grantTerms(kind, now, readSettings(db).breakMinutes);
-    if (choice.granted) restartGrant(db, puzzleId, terms);
-    else claimSolve(db, choice.app.packageName, puzzleId, terms);
+    return claimSolve(db, app.packageName, attempt.puzzle.id, terms);
   });
 }

@@ -1,8 +1,11 @@
 import type { Store } from "../../../atoms/store";
-import { readStored } from "../../../atoms/storedAtoms";
+import { readStored, writeStored } from "../../../atoms/storedAtoms";
 import { noticeAtom } from "../../../atoms/troubleAtoms";
 import { i18n } from "../../../core/i18n";
-import { findUnclaimedSolve } from "../../../core/storage/grants";
+import {
+  discardUnclaimedSolve,
+  findUnclaimedSolve,
+} from "../../../core/storage/grants";
 import { findPuzzle } from "../../../core/storage/puzzles";
 import type { NamedApp } from "../../../models/App";
 import type { Puzzle } from "../../../models/Puzzle";
@@ -46,7 +49,7 @@ function showChallenge(store: Store, app: NamedApp): void {
     sitting?.app?.packageName === app.packageName ? sitting.attempt : null;
   if (attempt && !hasEnded(attempt)) return;
 
-  const solved = findReclaimablePuzzle(store, app);
+  const solved = reclaimSolve(store, app);
   if (!solved) {
     openPuzzle(store, app);
   } else if (solved.id === attempt?.puzzle.id) {
@@ -60,21 +63,19 @@ function showChallenge(store: Store, app: NamedApp): void {
 /** For a user who comes back to a choice by any way other than the overlay. */
 export function withdrawLapsedChoice(store: Store): void {
   const choice = store.get(unlockChoiceAtom);
-  if (!choice || findReclaimablePuzzle(store, choice.app)) return;
+  if (!choice || reclaimSolve(store, choice.app)) return;
   closeSitting(store);
-  if (!choice.granted) {
+  if (choice.status !== "working") {
     store.set(noticeAtom, i18n.t("unlock.lapsed", { app: choice.app.label }));
   }
 }
 
-function findReclaimablePuzzle(
-  store: Store,
-  app: NamedApp,
-): Puzzle | undefined {
-  return readStored(store, (db, now) => {
+function reclaimSolve(store: Store, app: NamedApp): Puzzle | undefined {
+  return writeStored(store, (db, now) => {
     const solve = findUnclaimedSolve(db, app.packageName);
-    return solve && canReclaim(solve, now)
-      ? findPuzzle(db, solve.puzzleId)
-      : undefined;
+    if (solve && canReclaim(solve, now)) return findPuzzle(db, solve.puzzleId);
+    // Or a clock set back would revive it.
+    if (solve) discardUnclaimedSolve(db, app.packageName);
+    return undefined;
   });
 }
